@@ -1,0 +1,60 @@
+/** Short names in place of CLDR's formal or hyphenated ones. */
+export const NAME_OVERRIDES: Record<string, string> = {
+  CD: 'DR Congo',
+  CG: 'Republic of the Congo',
+  HK: 'Hong Kong',
+  MM: 'Myanmar',
+  MO: 'Macao',
+  SJ: 'Svalbard',
+};
+
+/** Model-labelled: territories inside another country's immigration area. */
+export const PARENT_COUNTRIES: Record<string, string> = {
+  AX: 'FI',
+  CC: 'AU',
+  CX: 'AU',
+  GG: 'GB',
+  IM: 'GB',
+  JE: 'GB',
+  NF: 'AU',
+  PR: 'US',
+  VI: 'US',
+};
+
+/** Model-labelled search terms: informal names, and nationalities that do not extend the name. */
+export const EXTRA_ALIASES: Record<string, string> = {
+  AE: 'UAE|Emirati',
+  AF: 'Afghan',
+  AR: 'Argentine|Argentinian',
+  BE: 'Belgian',
+  CA: 'Canadian',
+  CH: 'Swiss',
+  CI: 'Ivorian',
+  CN: 'Chinese',
+  CY: 'Cypriot',
+  DK: 'Danish',
+  ES: 'Spanish',
+  FI: 'Finnish',
+  FR: 'French',
+  GB: 'British|England|Scotland|Wales|Northern Ireland',
+  GR: 'Greek',
+  HU: 'Hungarian',
+  IE: 'Irish',
+  IT: 'Italian',
+  KR: 'Korea|Korean',
+  LB: 'Lebanese',
+  MA: 'Moroccan',
+  MM: 'Burmese',
+  MT: 'Maltese',
+  MX: 'Mexican',
+  NL: 'Dutch|Holland',
+  NO: 'Norwegian',
+  PH: 'Filipino',
+  PL: 'Polish',
+  PT: 'Portuguese',
+  SE: 'Swedish',
+  TR: 'Turkish',
+  UA: 'Ukrainian',
+  US: 'USA|America|American',
+  IN: 'Indian',
+};

@@ -1,0 +1,26 @@
+import { object, type InferType } from 'yup';
+import { numberField } from './schemaFields';
+
+const leadTimesSchema = object({
+  homeToAirportMin: numberField,
+  arriveBeforeMin: numberField,
+  checkInOpensHrs: numberField,
+}).defined();
+export type LeadTimes = InferType<typeof leadTimesSchema>;
+
+export const tripLeadTimesSchema = object({
+  outbound: leadTimesSchema,
+  homebound: leadTimesSchema,
+});
+export type TripLeadTimes = InferType<typeof tripLeadTimesSchema>;
+
+const TYPICAL_LEAD_TIMES: LeadTimes = {
+  homeToAirportMin: 60,
+  arriveBeforeMin: 150,
+  checkInOpensHrs: 24,
+};
+
+export const DEFAULT_LEAD_TIMES: TripLeadTimes = {
+  outbound: TYPICAL_LEAD_TIMES,
+  homebound: TYPICAL_LEAD_TIMES,
+};

@@ -1,0 +1,80 @@
+import { removeDuplicates } from '../../model/collections';
+import { getDatePart, type IsoDate } from '../../model/dates';
+import { memoizeByIdentity } from '../../model/memoize';
+import type { Profile } from '../../model/profile';
+import type { Trip } from '../../model/trip';
+import { findAirport, type Airport } from '../../reference/places/airports';
+import { getEntryCountry } from '../../reference/places/entryAreas';
+import { findHomeboundJourney, isSameCity, listJourneys, type Journey } from './journeys';
+
+export interface Stay {
+  airport: Airport;
+  /**
+   * The widest possible range. On an open jaw the day of the overland crossing is unknown, so both
+   * ends carry the whole gap between the flights.
+   */
+  startDate: IsoDate;
+  /** Undefined for the last stay of a one-way trip. */
+  endDate: IsoDate | undefined;
+}
+
+function listStaysBetween(trip: Trip, arriving?: Journey, leaving?: Journey): Stay[] {
+  const startDate = arriving ? getDatePart(arriving.last.leg.arrLocal) : trip.departDate;
+  const endDate = leaving ? getDatePart(leaving.first.leg.depLocal) : trip.returnDate;
+  const arrivalAirport = arriving?.last.to;
+  const departureAirport = leaving?.first.from;
+  const isOpenJaw = !isSameCity(arrivalAirport?.iata ?? '', departureAirport?.iata ?? '');
+  return [arrivalAirport, isOpenJaw ? departureAirport : undefined]
+    .filter((airport) => airport !== undefined)
+    .map((airport) => ({ airport, startDate, endDate }));
+}
+
+/** Where the user stays, in order. Always includes the destination, with or without flights. */
+export const listStays = memoizeByIdentity((trip: Trip): Stay[] => {
+  const journeys = listJourneys(trip);
+  const homebound = findHomeboundJourney(trip);
+  const stays =
+    homebound && journeys.length === 1
+      ? listStaysBetween(trip, undefined, homebound)
+      : journeys.flatMap((journey, index) =>
+          journey === homebound ? [] : listStaysBetween(trip, journey, journeys[index + 1]),
+        );
+  const destination = findAirport(trip.destAirport);
+  if (!destination || stays.some(({ airport }) => isSameCity(airport.iata, destination.iata)))
+    return stays;
+  return [{ airport: destination, startDate: trip.departDate, endDate: trip.returnDate }, ...stays];
+});
+
+export function getOriginCountry(trip: Trip): string {
+  return findAirport(trip.originAirport)?.countryCode ?? '';
+}
+
+export function getHomeCountry(trip: Trip, profile: Profile): string {
+  return profile.homeCountry ?? getOriginCountry(trip);
+}
+
+export function listStayCountries(trip: Trip): string[] {
+  return removeDuplicates([
+    ...listStays(trip).map(({ airport }) => airport.countryCode),
+    trip.destCountry,
+  ]);
+}
+
+/** Countries that the flights touch but that are neither the origin nor a stay. */
+export function listTransitCountries(trip: Trip): string[] {
+  const visitedCountries = [getOriginCountry(trip), ...listStayCountries(trip)];
+  const airports = listJourneys(trip).flatMap(({ legs }) =>
+    legs.flatMap(({ from, to }) => [from, to]),
+  );
+  return removeDuplicates(airports.flatMap((airport) => airport?.countryCode ?? [])).filter(
+    (code) => !visitedCountries.includes(code),
+  );
+}
+
+/** True when no stay and no connection crosses a border. */
+export const isDomesticTrip = memoizeByIdentity((trip: Trip): boolean => {
+  const origin = getEntryCountry(getOriginCountry(trip));
+  return [...listStayCountries(trip), ...listTransitCountries(trip)].every(
+    (code) => getEntryCountry(code) === origin,
+  );
+});
