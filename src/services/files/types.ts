@@ -1,0 +1,14 @@
+export interface PickedFile {
+  name: string;
+  byteCount: number;
+  /** Separate from picking, so that a caller can refuse a large file without loading it. */
+  readBytes: () => Promise<Uint8Array>;
+}
+
+export interface TextFile {
+  name: string;
+  content: string;
+  mimeType: string;
+  /** Apple's uniform type identifier. */
+  uti: string;
+}

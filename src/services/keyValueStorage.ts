@@ -1,0 +1,11 @@
+/** A write to one key is atomic. No operation spans several keys atomically. */
+export interface KeyValueStorage {
+  getAllKeys: () => Promise<readonly string[]>;
+  getItem: (key: string) => Promise<string | null>;
+  setItem: (key: string, value: string) => Promise<void>;
+  removeItem: (key: string) => Promise<void>;
+  /** The total capacity, in UTF-16 code units of keys and values. */
+  capacity: number;
+  /** Reports keys written by another instance of the app. Returns the unsubscribe function. */
+  subscribe?: (onExternalChange: (key: string) => void) => () => void;
+}
