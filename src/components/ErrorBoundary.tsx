@@ -1,0 +1,22 @@
+import { Component, type PropsWithChildren, type ReactNode } from 'react';
+
+interface ErrorBoundaryProps extends PropsWithChildren {
+  renderFallback: (retry: () => void) => ReactNode;
+}
+
+interface ErrorBoundaryState {
+  hasFailed: boolean;
+}
+
+export class ErrorBoundary extends Component<ErrorBoundaryProps, ErrorBoundaryState> {
+  override state: ErrorBoundaryState = { hasFailed: false };
+
+  static getDerivedStateFromError(): ErrorBoundaryState {
+    return { hasFailed: true };
+  }
+
+  override render(): ReactNode {
+    if (!this.state.hasFailed) return this.props.children;
+    return this.props.renderFallback(() => this.setState({ hasFailed: false }));
+  }
+}

@@ -1,0 +1,75 @@
+import { useState, type PropsWithChildren, type ReactElement } from 'react';
+import { View } from 'react-native';
+import type { Status } from '../model/finding';
+import { RowCard } from './Card';
+import { Icon, type IconName } from './Icon';
+import { IconDisc } from './IconDisc';
+import { StatusBadge } from './StatusBadge';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+interface HeaderContent {
+  title: string;
+  detail?: string;
+  icon?: IconName;
+  badge?: { status: Status; label: string };
+}
+
+interface FoldingHeaderProps extends HeaderContent {
+  isExpanded: boolean;
+  onToggle: () => void;
+}
+
+/** Exported for virtualized lists, which keep the expanded state themselves. */
+export function FoldingHeader({
+  title,
+  detail,
+  icon,
+  badge,
+  isExpanded,
+  onToggle,
+}: FoldingHeaderProps): ReactElement {
+  return (
+    <Touchable
+      label={badge ? `${title}, ${badge.label}` : title}
+      aria-expanded={isExpanded}
+      onPress={onToggle}
+      className="flex-row items-center gap-3 px-4 py-3.5"
+    >
+      {icon && <IconDisc icon={icon} />}
+      <View className="flex-1">
+        <Text variant="label">{title}</Text>
+        {detail ? <Text variant="caption">{detail}</Text> : null}
+      </View>
+      {badge && (
+        <View>
+          <StatusBadge {...badge} />
+        </View>
+      )}
+      <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} />
+    </Touchable>
+  );
+}
+
+interface FoldingCardProps extends HeaderContent, PropsWithChildren {
+  isInitiallyExpanded?: boolean;
+}
+
+/** Each child is a full-width row, so free-form content needs its own padding. */
+export function FoldingCard({
+  isInitiallyExpanded = false,
+  children,
+  ...header
+}: FoldingCardProps): ReactElement {
+  const [isExpanded, setIsExpanded] = useState(isInitiallyExpanded);
+  return (
+    <RowCard>
+      <FoldingHeader
+        {...header}
+        isExpanded={isExpanded}
+        onToggle={() => setIsExpanded(!isExpanded)}
+      />
+      {isExpanded && children}
+    </RowCard>
+  );
+}
