@@ -1,0 +1,4 @@
+// Plugin and asset paths in the root config are relative, so only these fields are reused.
+const { name, slug, scheme, platforms, userInterfaceStyle } = require('../app.json').expo;
+
+module.exports = { name, slug, scheme, platforms, userInterfaceStyle };

@@ -1,0 +1,19 @@
+import { registerRootComponent } from 'expo';
+import { createElement } from 'react';
+import { createApiClient } from '../api/client';
+import { App } from '../src/App';
+import { systemClock } from '../src/services/clock';
+import { deviceStorage } from '../src/services/deviceStorage';
+import type { Services } from '../src/services/services';
+import { createDevReminders } from './reminders/devReminders';
+
+const apiUrl = process.env.EXPO_PUBLIC_API_URL;
+
+const services: Services = {
+  clock: systemClock,
+  storage: deviceStorage,
+  reminders: createDevReminders(),
+  remote: apiUrl ? createApiClient(apiUrl) : undefined,
+};
+
+registerRootComponent(() => createElement(App, { services }));

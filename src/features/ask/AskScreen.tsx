@@ -1,0 +1,9 @@
+// SCAFFOLD: not implemented yet.
+import type { ReactElement } from 'react';
+import { Screen } from '../../components/layout/Screen';
+import { SECTION_TITLES } from '../../model/section';
+import type { TripScreenProps } from '../../routes';
+
+export function AskScreen({ trip }: TripScreenProps): ReactElement {
+  return <Screen title={SECTION_TITLES.Ask} overline={trip.name} />;
+}

@@ -1,0 +1,4 @@
+// SCAFFOLD: not implemented yet.
+export function SettingsScreen(): null {
+  return null;
+}

@@ -1,0 +1,4 @@
+// SCAFFOLD: not implemented yet.
+export function TodayScreen(): null {
+  return null;
+}

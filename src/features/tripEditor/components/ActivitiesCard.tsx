@@ -1,0 +1,27 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { CheckboxChips } from '../../../components/Chips';
+import type { FieldBinding } from '../../../components/fields/useForm';
+import { FoldingCard } from '../../../components/FoldingCard';
+import { ACTIVITIES, ACTIVITY_LABELS, type Activity } from '../../../model/activities';
+
+const ACTIVITY_CHOICES = ACTIVITIES.map((value) => ({ value, label: ACTIVITY_LABELS[value] }));
+
+export function ActivitiesCard({ value, onChange }: FieldBinding<Activity[]>): ReactElement {
+  return (
+    <FoldingCard
+      icon="bicycle-outline"
+      title="Activities"
+      detail={value.map((activity) => ACTIVITY_LABELS[activity]).join(', ') || 'None chosen'}
+    >
+      <View className="px-4 py-3">
+        <CheckboxChips
+          label="Activities"
+          choices={ACTIVITY_CHOICES}
+          value={value}
+          onChange={onChange}
+        />
+      </View>
+    </FoldingCard>
+  );
+}

@@ -1,0 +1,30 @@
+import type { ReactElement } from 'react';
+import { SkyHeader } from '../../../components/layout/SkyHeader';
+import { listTripFigures } from '../../../components/tripFigures';
+import type { Trip } from '../../../model/trip';
+import { formatTripDates, getTripPhase } from '../../../planning/route/tripDates';
+import { getCityName } from '../../../reference/places/airports';
+import { usePlanContext } from '../../../store/planContext';
+
+export function TripsHeader({ nextTrip }: { nextTrip: Trip | undefined }): ReactElement {
+  const context = usePlanContext();
+  if (!nextTrip)
+    return (
+      <SkyHeader
+        eyebrow="Runup"
+        headline="Where to next?"
+        detail="Get ready to fly, one step at a time."
+      />
+    );
+  return (
+    <SkyHeader
+      eyebrow={
+        getTripPhase(nextTrip, context.today) === 'underway' ? 'Travelling now' : 'Next trip'
+      }
+      headline={getCityName(nextTrip.destAirport)}
+      detail={formatTripDates(nextTrip)}
+      countryCode={nextTrip.destCountry}
+      figures={listTripFigures(nextTrip, context)}
+    />
+  );
+}

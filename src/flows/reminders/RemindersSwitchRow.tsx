@@ -1,0 +1,4 @@
+// SCAFFOLD: not implemented yet.
+export function RemindersSwitchRow(): null {
+  return null;
+}
