@@ -24,3 +24,6 @@ export const DEFAULT_LEAD_TIMES: TripLeadTimes = {
   outbound: TYPICAL_LEAD_TIMES,
   homebound: TYPICAL_LEAD_TIMES,
 };
+
+export const DIRECTIONS = ['outbound', 'homebound'] as const;
+export type Direction = (typeof DIRECTIONS)[number];
