@@ -1,0 +1,85 @@
+import type { IsoDate } from '../../model/dates';
+import { MILESTONES, type Milestone, type Task, type TaskDraft } from '../../model/task';
+import { compareStrings } from '../../model/text';
+import type { Trip } from '../../model/trip';
+import { memoizePlan, type PlanContext } from '../context';
+import { listDepartureDayTasks } from '../departureDay/tasks';
+import { listDocumentTasks } from '../documents/tasks';
+import { listEmergencyTasks } from '../emergency/tasks';
+import { listFlightTasks } from '../flights/tasks';
+import { listHealthTasks } from '../health/tasks';
+import { listMoneyTasks } from '../money/tasks';
+import { listPackingTasks } from '../packing/tasks';
+import { getTripPhase } from '../route/tripDates';
+import { findMilestoneForDate, getMilestoneDates, listMilestones } from './milestones';
+import { findStoredTask, getTaskState, type TaskState } from './taskState';
+
+export interface TimelineTask extends TaskDraft, TaskState {
+  source: Task['source'];
+  /** `dueDate` when the task has one, otherwise the date of its milestone. */
+  date: IsoDate;
+  /** Open and due before today. A trip that has ended has no late tasks. */
+  isLate: boolean;
+  /** The task's own switch or, until that is set, the trip's. */
+  remind: boolean;
+}
+
+type SourcedDraft = TaskDraft & Pick<Task, 'source'>;
+
+/** Tasks that share a date appear in this order. */
+const TASK_GENERATORS: ((trip: Trip, context: PlanContext) => TaskDraft[])[] = [
+  listDocumentTasks,
+  listFlightTasks,
+  listHealthTasks,
+  listDepartureDayTasks,
+  listPackingTasks,
+  listMoneyTasks,
+  listEmergencyTasks,
+];
+
+function listGeneratedTasks(trip: Trip, context: PlanContext): SourcedDraft[] {
+  const milestones = listMilestones(trip);
+  const drafts = TASK_GENERATORS.flatMap((generateTasks) => generateTasks(trip, context));
+  const draftsById = new Map(drafts.map((draft) => [draft.id, draft]));
+  return [...draftsById.values()]
+    .filter(({ milestone }) => milestones.includes(milestone))
+    .map((draft) => ({ ...draft, source: 'auto' }));
+}
+
+/** Derived on each build, because the trip's dates or type may have changed since the task was saved. */
+function getUserTaskMilestone(trip: Trip, { dueDate, milestone }: Task): Milestone {
+  if (dueDate) return findMilestoneForDate(trip, dueDate);
+  return listMilestones(trip).includes(milestone) ? milestone : 'arrival';
+}
+
+function listUserTasks(trip: Trip): SourcedDraft[] {
+  return trip.tasks
+    .filter(({ source }) => source === 'user')
+    .map((task) => ({ ...task, milestone: getUserTaskMilestone(trip, task) }));
+}
+
+function compareTasks(left: TimelineTask, right: TimelineTask): number {
+  return (
+    MILESTONES.indexOf(left.milestone) - MILESTONES.indexOf(right.milestone) ||
+    compareStrings(left.date, right.date)
+  );
+}
+
+/** Every task of the trip, generated and the user's own, sorted by milestone and then by date. */
+export const buildTimeline = memoizePlan((trip, context): TimelineTask[] => {
+  const milestoneDates = getMilestoneDates(trip);
+  const hasEnded = getTripPhase(trip, context.today) === 'past';
+  return [...listGeneratedTasks(trip, context), ...listUserTasks(trip)]
+    .map((draft): TimelineTask => {
+      const state = getTaskState(trip, draft);
+      const date = draft.dueDate ?? milestoneDates[draft.milestone];
+      return {
+        ...draft,
+        ...state,
+        date,
+        isLate: !state.done && !hasEnded && date < context.today,
+        remind: findStoredTask(trip, draft.id)?.remind ?? trip.remindAll,
+      };
+    })
+    .sort(compareTasks);
+});
