@@ -43,3 +43,7 @@ export function formatDecimal(amount: Decimal, fractionDigits: number): string {
   const groupedInteger = integer.replace(/\B(?=(\d{3})+$)/g, ',');
   return fraction === undefined ? groupedInteger : `${groupedInteger}.${fraction}`;
 }
+
+export function countFractionDigits(amount: Decimal): number {
+  return amount.split('.')[1]?.length ?? 0;
+}

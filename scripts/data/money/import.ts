@@ -1,0 +1,5 @@
+import { importCurrencies } from './importCurrencies';
+
+export function importData(): void {
+  importCurrencies();
+}

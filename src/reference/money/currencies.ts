@@ -1,0 +1,39 @@
+import { createLazy } from '../../model/memoize';
+import { formatDecimal, type Decimal } from '../../model/money';
+import type { Dataset } from '../dataset';
+
+const DEFAULT_DIGITS = 2;
+
+export type CurrencyRecord = [code: string, name: string, symbol: string, digits: number];
+
+export interface Currency {
+  /** ISO 4217. */
+  code: string;
+  name: string;
+  /** Empty when prices are written with the code. */
+  symbol: string;
+  /** Decimal places in everyday use, which can be fewer than ISO 4217's. */
+  digits: number;
+}
+
+export const listCurrencies = createLazy((): Currency[] => {
+  const dataset: Dataset<CurrencyRecord> = require('./currencies.json');
+  return dataset.records.map(([code, name, symbol, digits]) => ({ code, name, symbol, digits }));
+});
+
+const getCurrenciesByCode = createLazy(
+  () => new Map(listCurrencies().map((currency) => [currency.code, currency])),
+);
+
+export function findCurrency(code: string): Currency | undefined {
+  return getCurrenciesByCode().get(code);
+}
+
+export function getCurrencyDigits(code: string): number {
+  return findCurrency(code)?.digits ?? DEFAULT_DIGITS;
+}
+
+/** Rounds half up to the currency's digits: "1,150.32 EUR", "16,240 JPY". */
+export function formatMoney(amount: Decimal, currencyCode: string): string {
+  return `${formatDecimal(amount, getCurrencyDigits(currencyCode))} ${currencyCode}`;
+}
