@@ -1,0 +1,5 @@
+import { importYellowFever } from './importYellowFever';
+
+export function importData(sourceDirectory: string): void {
+  importYellowFever(sourceDirectory);
+}
