@@ -27,3 +27,8 @@ export const DEFAULT_LEAD_TIMES: TripLeadTimes = {
 
 export const DIRECTIONS = ['outbound', 'homebound'] as const;
 export type Direction = (typeof DIRECTIONS)[number];
+
+export const DIRECTION_LABELS: Record<Direction, string> = {
+  outbound: 'Way out',
+  homebound: 'Way home',
+};

@@ -1,8 +1,28 @@
-// SCAFFOLD: not implemented yet.
+import { formatWeekdayDate } from '../../model/dateFormat';
+import { DIRECTION_LABELS } from '../../model/leadTimes';
 import type { SectionSummary } from '../../model/section';
 import type { Trip } from '../../model/trip';
 import type { PlanContext } from '../context';
+import { listDepartureFindings } from './findings';
+import { buildDepartureSchedule, getCurrentDirection } from './schedule';
 
-export function summarizeDepartureDay(_trip: Trip, _context: PlanContext): SectionSummary {
-  return { figure: '–', caption: '', status: 'neutral', badge: 'Not built' };
+export function summarizeDepartureDay(trip: Trip, { today }: PlanContext): SectionSummary {
+  const direction = getCurrentDirection(trip, today);
+  const schedule = buildDepartureSchedule(trip, direction);
+  if (!schedule)
+    return {
+      figure: '–',
+      caption: 'When to leave for the airport',
+      status: 'neutral',
+      badge: 'Needs a flight',
+    };
+  const { title, date, time } = schedule.leaveHome;
+  const alert = listDepartureFindings(trip, schedule.times).find(({ status }) => status !== 'info');
+  return {
+    figure: time,
+    caption: `${title}, ${formatWeekdayDate(date)}`,
+    status: alert?.status ?? 'neutral',
+    badge: alert ? 'Arrive earlier' : DIRECTION_LABELS[direction],
+    alert,
+  };
 }

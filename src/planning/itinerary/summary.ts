@@ -1,8 +1,24 @@
-// SCAFFOLD: not implemented yet.
 import type { SectionSummary } from '../../model/section';
+import { formatCount } from '../../model/text';
 import type { Trip } from '../../model/trip';
-import type { PlanContext } from '../context';
 
-export function summarizeItinerary(_trip: Trip, _context: PlanContext): SectionSummary {
-  return { figure: '–', caption: '', status: 'neutral', badge: 'Not built' };
+export function summarizeItinerary({ legs, bookings }: Trip): SectionSummary {
+  const totalCount = legs.length + bookings.length;
+  if (totalCount === 0)
+    return {
+      figure: '–',
+      caption: 'Flights, beds and plans by day',
+      status: 'neutral',
+      badge: 'Nothing yet',
+    };
+  const counts = [
+    legs.length > 0 && formatCount(legs.length, 'flight'),
+    bookings.length > 0 && formatCount(bookings.length, 'booking'),
+  ];
+  return {
+    figure: String(totalCount),
+    caption: counts.filter(Boolean).join(', '),
+    status: 'neutral',
+    badge: 'Saved offline',
+  };
 }
