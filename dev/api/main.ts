@@ -1,4 +1,20 @@
-// SCAFFOLD: not implemented yet.
-import { createServer } from 'node:http';
+import { runServer } from '../../server/runServer';
+import { createUpstreams } from '../../server/upstreams/createUpstreams';
+import { getSampleRate } from './sampleRate';
+import { getSampleWeather } from './sampleWeather';
 
-createServer((_request, response) => response.end()).listen(Number(process.env.PORT), '127.0.0.1');
+/** Parallel browser tests share one client address. */
+const DEV_REQUEST_LIMIT = '1000000';
+
+void runServer({
+  defaultSettings: {
+    CLIENT_REQUESTS_PER_MINUTE: DEV_REQUEST_LIMIT,
+    CLIENT_QUESTIONS_PER_HOUR: DEV_REQUEST_LIMIT,
+  },
+  createUpstreams: (config) => ({
+    forecast: getSampleWeather,
+    historical: getSampleWeather,
+    rate: getSampleRate,
+    ...createUpstreams(config),
+  }),
+});

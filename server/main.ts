@@ -1,0 +1,4 @@
+import { runServer } from './runServer';
+import { createUpstreams } from './upstreams/createUpstreams';
+
+void runServer({ createUpstreams });
