@@ -1,0 +1,158 @@
+import { removeDuplicates } from '../../model/collections';
+import type { IsoDate } from '../../model/dates';
+import { NOT_IN_DATA_MESSAGE, type Finding, type Link, type Status } from '../../model/finding';
+import type { Medication } from '../../model/health';
+import { formatList, normalizeText } from '../../model/text';
+import type { Trip } from '../../model/trip';
+import { citeAdvicePage } from '../../reference/health/advicePage';
+import {
+  CONTROLLED_MEDICINES_CITATION,
+  COUNTRY_REGULATIONS_URL,
+  type RuleEffect,
+} from '../../reference/health/medicationRules';
+import { getCountryNameInSentence } from '../../reference/places/countries';
+import { formatCountryList } from './formatCountryList';
+import { countSupplyDays } from './medicationQuantity';
+import {
+  appliesToAllMedicines,
+  isControlledMedication,
+  listMedicationRestrictions,
+  listSubstances,
+  type CountryRestrictions,
+  type RuleMatch,
+} from './medicationRestrictions';
+import { createRuleFinding } from './ruleFinding';
+
+const EFFECT_PHRASES: Record<RuleEffect, string> = {
+  banned: 'listed as banned in',
+  permit: 'may need a permit for',
+  conditions: 'restricted in',
+};
+
+const REGULATIONS_LINK: Link = { label: 'Rules by country', url: COUNTRY_REGULATIONS_URL };
+
+export function formatMedicationNames(medications: readonly Medication[]): string {
+  return formatList(medications.map(({ name }) => name));
+}
+
+/** Shows how a brand name was read, because ingredients differ between countries. */
+function describeIngredients(medication: Medication): string | undefined {
+  const ingredients = listSubstances(medication)
+    .map(({ name }) => name)
+    .filter((name) => !normalizeText(medication.name).includes(name));
+  return ingredients.length > 0
+    ? `${medication.name} can contain ${formatList(ingredients)}: check the label.`
+    : undefined;
+}
+
+function getAuthorityLink({ countryCode, authorityUrl }: CountryRestrictions): Link | undefined {
+  const label = `Official rules of ${getCountryNameInSentence(countryCode)}`;
+  return authorityUrl ? { label, url: authorityUrl } : undefined;
+}
+
+function createCountryRuleFinding(
+  trip: Trip,
+  restrictions: CountryRestrictions,
+  { rule, medications }: RuleMatch,
+  today: IsoDate,
+): Finding {
+  const { countryCode, isLayover } = restrictions;
+  const country = getCountryNameInSentence(countryCode);
+  const isGeneral = appliesToAllMedicines(rule);
+  const supplyDays = Math.max(...medications.map((dosage) => countSupplyDays(trip, dosage) ?? 0));
+  const exceedsLimit = supplyDays > (rule.maxSupplyDays ?? Infinity);
+
+  let status: Status = 'warn';
+  if (rule.effect === 'banned') status = 'fail';
+  else if (isLayover && rule.exemptsAirside) status = 'verify';
+  else if (isGeneral && rule.effect === 'conditions' && !exceedsLimit) status = 'info';
+
+  const layoverSentence = rule.exemptsAirside
+    ? 'You only connect there, so this applies if you pass immigration.'
+    : 'You only connect there, but its rules can still apply.';
+  const sentences = [
+    rule.text,
+    exceedsLimit && `You plan to carry ${supplyDays} days’ supply, which is over that limit.`,
+    isLayover && layoverSentence,
+    ...(isGeneral ? [] : medications.map(describeIngredients)),
+  ];
+  return createRuleFinding(
+    {
+      id: `health:medication:${countryCode}:${rule.effect}:${rule.targets.join('-')}`,
+      status,
+      title: isGeneral
+        ? `Taking medicines into ${country}`
+        : `${formatMedicationNames(medications)}: ${EFFECT_PHRASES[rule.effect]} ${country}`,
+      reason: sentences.filter(Boolean).join(' '),
+      link: getAuthorityLink(restrictions),
+    },
+    citeAdvicePage(rule.page),
+    today,
+  );
+}
+
+function listGeneralWarnings(restrictions: CountryRestrictions, today: IsoDate): Finding[] {
+  const medications = restrictions.unmatchedMedications.filter(isControlledMedication);
+  if (medications.length === 0) return [];
+  const country = getCountryNameInSentence(restrictions.countryCode);
+  const sentences = [
+    `We hold no rule of ${country} on this, which does not mean that it is allowed.`,
+    'Expect to need a prescription and to be limited to between 30 and 90 days’ supply, even where you only change planes.',
+    ...medications.map(describeIngredients),
+  ];
+  return [
+    createRuleFinding(
+      {
+        id: `health:medication:${restrictions.countryCode}:general`,
+        status: 'verify',
+        title: `${formatMedicationNames(medications)}: may be controlled in ${country}`,
+        reason: sentences.filter(Boolean).join(' '),
+        link: getAuthorityLink(restrictions) ?? REGULATIONS_LINK,
+      },
+      CONTROLLED_MEDICINES_CITATION,
+      today,
+    ),
+  ];
+}
+
+export function listCountryMedicationFindings(
+  trip: Trip,
+  restrictions: CountryRestrictions,
+  today: IsoDate,
+): Finding[] {
+  return [
+    ...restrictions.matches.map((match) =>
+      createCountryRuleFinding(trip, restrictions, match, today),
+    ),
+    ...listGeneralWarnings(restrictions, today),
+  ];
+}
+
+/** Covers the medicines on which some country gives neither a rule nor the general warning. */
+export function findUnmatchedMedicationFinding(trip: Trip): Finding | undefined {
+  const gaps = listMedicationRestrictions(trip).flatMap(({ countryCode, unmatchedMedications }) =>
+    unmatchedMedications
+      .filter((medication) => !isControlledMedication(medication))
+      .map((medication) => ({ countryCode, medication })),
+  );
+  if (gaps.length === 0) return undefined;
+  const names = formatMedicationNames(removeDuplicates(gaps.map(({ medication }) => medication)));
+  const countries = formatCountryList(removeDuplicates(gaps.map(({ countryCode }) => countryCode)));
+  return {
+    id: 'health:medication:unmatched',
+    status: 'verify',
+    origin: 'missing',
+    title: NOT_IN_DATA_MESSAGE,
+    reason: `We found no rule that names ${names} for ${countries}. No match does not mean allowed: ask a pharmacist or the embassy.`,
+    link: REGULATIONS_LINK,
+    task: {
+      id: 'health:medication:unmatched',
+      milestone: 'd30',
+      title: 'Check that you may take your medicines',
+      reason: `We hold no rule on ${names} for ${countries}, and everyday medicines are illegal in some countries.`,
+      inputs: `${names} in ${countries}`,
+      section: 'Health',
+      url: COUNTRY_REGULATIONS_URL,
+    },
+  };
+}
