@@ -1,0 +1,45 @@
+import type { Citation, Finding, Status } from '../../model/finding';
+
+/** The unit that never splits across pages. Every string is plain text. */
+export interface DocumentRow {
+  /** The narrow first column: a date, a time or the name of a fact. */
+  label?: string;
+  title: string;
+  details?: string[];
+  status?: Status;
+  /** Defined only for a row that has a tick box. */
+  isChecked?: boolean;
+  citation?: Citation;
+}
+
+export interface DocumentGroup {
+  heading?: string;
+  rows: DocumentRow[];
+  /** Short rows, which print in columns. */
+  isCompact?: boolean;
+}
+
+export interface DocumentSection {
+  title: string;
+  groups: DocumentGroup[];
+}
+
+/** The one model from which both the preview and the PDF are rendered. */
+export interface PlanDocument {
+  overline: string;
+  title: string;
+  subtitle: string;
+  /** Page one, for the person at home. */
+  summary: DocumentGroup[];
+  /** Closes page one: when the plan was exported and what it leaves out. */
+  footnote: string;
+  sections: DocumentSection[];
+}
+
+export function removeEmptyLines(lines: readonly (string | false | undefined)[]): string[] {
+  return lines.filter((line): line is string => Boolean(line));
+}
+
+export function toFindingRow({ status, title, reason, citation }: Finding): DocumentRow {
+  return { status, title, details: removeEmptyLines([reason]), citation };
+}
