@@ -32,7 +32,14 @@ function renderBadge(status: Status): string {
   return renderText(label, `badge ${tone}`);
 }
 
-function renderRow({ label, title, details = [], status, isChecked, citation }: DocumentRow): string {
+function renderRow({
+  label,
+  title,
+  details = [],
+  status,
+  isChecked,
+  citation,
+}: DocumentRow): string {
   return [
     '<div class="row">',
     isChecked === undefined ? '' : `<div class="box ${isChecked ? 'checked' : ''}"></div>`,

@@ -2,7 +2,6 @@ import { formatDate } from '../../model/dateFormat';
 import type { IsoDate } from '../../model/dates';
 import type { TaskDraft } from '../../model/task';
 import type { Trip } from '../../model/trip';
-import type { PlanContext } from '../context';
 import { isDomesticTrip } from '../route/stays';
 import { buildDepartureSchedule, formatStepTime, type DepartureSchedule } from './schedule';
 
@@ -11,15 +10,9 @@ type Schedule = DepartureSchedule | undefined;
 const GENERAL_CHECK_IN_REASON =
   'It usually opens a day before the flight, and some airlines charge for it at the desk.';
 
-/** Leaves out the time, so that entering the flight after checking in does not reopen the task. */
+/** Leaves out the time, so that entering the flight after ticking a task does not reopen it. */
 function describeFlightDate(schedule: Schedule, tripDate: IsoDate): string {
   return `a flight on ${formatDate(schedule?.flightDate ?? tripDate)}`;
-}
-
-function describeRide(schedule: Schedule, tripDate: IsoDate): string {
-  return schedule
-    ? `leaving for ${schedule.airportName} at ${formatStepTime(schedule.leaveHome)}`
-    : describeFlightDate(schedule, tripDate);
 }
 
 function listOutboundTasks(trip: Trip): TaskDraft[] {
@@ -29,7 +22,7 @@ function listOutboundTasks(trip: Trip): TaskDraft[] {
     milestone: 'd7',
     title: 'Arrange how you will get to the airport',
     reason: 'Parking, trains and taxis can sell out, and often cost more on the day.',
-    inputs: describeRide(schedule, trip.departDate),
+    inputs: describeFlightDate(schedule, trip.departDate),
   };
   const checkIn: TaskDraft = {
     id: 'departureDay:checkIn:outbound',
@@ -71,12 +64,12 @@ function listHomeboundTasks(trip: Trip): TaskDraft[] {
     milestone: 'preReturn',
     title: 'Arrange your way back to the airport',
     reason: 'Ask locally how long it takes at that hour, and whether trains or buses run then.',
-    inputs: describeRide(schedule, trip.returnDate),
+    inputs: describeFlightDate(schedule, trip.returnDate),
   };
   return isDomesticTrip(trip) ? [checkIn] : [checkIn, ride];
 }
 
-export function listDepartureDayTasks(trip: Trip, _context: PlanContext): TaskDraft[] {
+export function listDepartureDayTasks(trip: Trip): TaskDraft[] {
   return [...listOutboundTasks(trip), ...listHomeboundTasks(trip)].map((task) => ({
     ...task,
     section: 'DepartureDay',

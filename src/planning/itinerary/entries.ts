@@ -1,8 +1,11 @@
 import type { Booking } from '../../model/booking';
 import {
+  addDays,
   getDatePart,
   getTimePart,
   joinDateTime,
+  MINUTES_PER_HOUR,
+  MS_PER_MINUTE,
   type ClockTime,
   type Instant,
   type IsoDate,
@@ -13,7 +16,7 @@ import { getCityName } from '../../reference/places/airports';
 import { toInstant } from '../../reference/places/timeZones';
 import { findHomeboundJourney, listJourneys } from '../route/journeys';
 import { sortLegs, type TimedLeg } from '../route/timedLegs';
-import { getDepartureZone, getStartZone, MIDDAY } from './entryZones';
+import { getDepartureZone, getStartZone, MIDDAY, NIGHT_TIME } from './entryZones';
 
 interface EntryContent {
   /** Unique within the trip, and unchanged by an edit. */
@@ -59,6 +62,14 @@ const DEFAULT_TIMES: Record<BookingEntry['kind'], ClockTime> = {
 
 const TIE_BREAK_ORDER: EntryKind[] = ['checkOut', 'transfer', 'checkIn', 'activity', 'flight'];
 
+const AIRPORT_TRANSFER_WINDOW_MS = 5 * MINUTES_PER_HOUR * MS_PER_MINUTE;
+
+const listTransferStarts = memoizeByIdentity((bookings: Booking[]): Instant[] =>
+  bookings
+    .filter((booking) => booking.type === 'transfer' && hasFixedTime(booking))
+    .map((booking) => toInstant(booking.start, getStartZone(booking))),
+);
+
 function createFlightEntry(flight: TimedLeg): FlightEntry {
   const { id, fromAirport, toAirport, depLocal } = flight.leg;
   return {
@@ -73,28 +84,43 @@ function createFlightEntry(flight: TimedLeg): FlightEntry {
   };
 }
 
-/**
- * A room is ready "from" its check-in time and kept "until" its check-out time, so neither is an
- * appointment. Like untimed entries, they move to after the day's landing or before its take-off.
- */
-function clampToFlights(trip: Trip, entry: BookingEntry): Instant {
-  const { kind, date, zone, instant } = entry;
-  const journeys = listJourneys(trip);
-  const homebound = findHomeboundJourney(trip);
-  const landing = journeys.find(
-    (journey) =>
-      journey !== homebound &&
-      journey.last.to?.tz === zone &&
-      getDatePart(journey.last.leg.arrLocal) === date,
+function listNearbyTransferStarts(trip: Trip, instant: Instant): Instant[] {
+  return listTransferStarts(trip.bookings).filter(
+    (start) => Math.abs(start - instant) <= AIRPORT_TRANSFER_WINDOW_MS,
   );
-  if (landing && kind !== 'checkOut') return Math.max(instant, landing.last.arrival);
-  const takeOff = journeys.find(
-    ({ first }) => first.from?.tz === zone && getDatePart(first.leg.depLocal) === date,
-  );
-  return takeOff && kind !== 'checkIn' ? Math.min(instant, takeOff.first.departure) : instant;
 }
 
-function isAppointment({ type, start, end }: Booking): boolean {
+function findLanding(trip: Trip, { kind, booking, date, zone }: BookingEntry): Instant | undefined {
+  // A room booked for tonight is also the one reached after a landing in the small hours.
+  const nextDate = addDays(date, 1);
+  const coversNight = kind === 'checkIn' && getDatePart(booking.end ?? '') !== nextDate;
+  const dayEnd = joinDateTime(nextDate, coversNight ? NIGHT_TIME : '00:00');
+  const homebound = findHomeboundJourney(trip);
+  return listJourneys(trip)
+    .filter((journey) => journey !== homebound)
+    .map(({ last }) => last)
+    .find(({ to, leg }) => to?.tz === zone && leg.arrLocal > date && leg.arrLocal < dayEnd)
+    ?.arrival;
+}
+
+function findTakeOff(trip: Trip, { date, zone }: BookingEntry): Instant | undefined {
+  return listJourneys(trip)
+    .map(({ first }) => first)
+    .find(({ from, leg }) => from?.tz === zone && getDatePart(leg.depLocal) === date)?.departure;
+}
+
+/** Moves an entry to after its day's landing or before its take-off, airport transfers included. */
+function clampToFlights(trip: Trip, entry: BookingEntry): Instant {
+  const { kind, instant } = entry;
+  const landing = kind === 'checkOut' ? undefined : findLanding(trip, entry);
+  if (landing) return Math.max(instant, landing, ...listNearbyTransferStarts(trip, landing));
+  const takeOff = kind === 'checkIn' ? undefined : findTakeOff(trip, entry);
+  if (takeOff) return Math.min(instant, takeOff, ...listNearbyTransferStarts(trip, takeOff));
+  return instant;
+}
+
+/** An overnight room is ready "from" check-in and kept "until" check-out, so neither is fixed. */
+function hasFixedTime({ type, start, end }: Booking): boolean {
   if (type !== 'lodging') return getTimePart(start) !== '';
   const isDayRoom = end !== undefined && getDatePart(end) === getDatePart(start);
   return isDayRoom;
@@ -112,7 +138,7 @@ function createBookingEntry(
   const instant = toInstant(joinDateTime(date, time ?? DEFAULT_TIMES[kind]), zone);
   const { id, title } = booking;
   const entry = { kind, id: `${kind}:${id}`, title, date, time, zone, instant, booking };
-  return isAppointment(booking) ? entry : { ...entry, instant: clampToFlights(trip, entry) };
+  return hasFixedTime(booking) ? entry : { ...entry, instant: clampToFlights(trip, entry) };
 }
 
 function listBookingEntries(trip: Trip, booking: Booking): BookingEntry[] {

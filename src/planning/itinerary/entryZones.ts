@@ -13,7 +13,7 @@ import { sortLegs, type TimedLeg } from '../route/timedLegs';
 
 const FALLBACK_ZONE = 'UTC';
 /** A room is where the user is in the small hours after check-in, however late the flight lands. */
-const NIGHT_TIME = '04:00';
+export const NIGHT_TIME = '04:00';
 export const MIDDAY = '12:00';
 
 /** The zone in which `departure` reads as the time on the ticket, also for an unknown airport. */
