@@ -74,3 +74,14 @@ export const tripPackingSchema = object({
 export type TripPacking = InferType<typeof tripPackingSchema>;
 
 export const EMPTY_PACKING: TripPacking = { items: [] };
+
+export function updatePacking<Owner extends { packing: TripPacking }>(
+  trip: Owner,
+  changes: Partial<TripPacking>,
+): Owner {
+  return { ...trip, packing: { ...trip.packing, ...changes } };
+}
+
+export function getOtherBag(bag: Bag): Bag {
+  return bag === 'carry' ? 'checked' : 'carry';
+}

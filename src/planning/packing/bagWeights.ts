@@ -1,0 +1,47 @@
+import { sumBy } from '../../model/collections';
+import { BAGS, type Bag } from '../../model/packing';
+import { memoizePlan } from '../context';
+import { getAllowanceG, getEmptyWeightG } from './allowance';
+import { buildPackingList, type PackingEntry } from './packingList';
+import { hasCheckedBag } from './tripFacts';
+
+/** About what a one-litre bag holds. */
+const MAX_CABIN_LIQUID_COUNT = 9;
+
+export interface BagLoad {
+  bag: Bag;
+  entries: PackingEntry[];
+  /** Includes the bag itself. */
+  totalG: number;
+  allowanceG: number;
+  /** Negative while there is room to spare. */
+  excessG: number;
+}
+
+export function getEntryWeightG({ qty, unitWeightG, isWorn }: PackingEntry): number {
+  return (isWorn ? qty - 1 : qty) * unitWeightG;
+}
+
+export function countPacked(entries: readonly PackingEntry[]): number {
+  return sumBy(entries, ({ packed }) => Number(packed));
+}
+
+/** The carry-on, then the checked bag if the trip has one. */
+export const listBagLoads = memoizePlan((trip, context): BagLoad[] =>
+  BAGS.filter((bag) => bag === 'carry' || hasCheckedBag(trip)).map((bag) => {
+    const entries = buildPackingList(trip, context).filter((entry) => entry.bag === bag);
+    const totalG = getEmptyWeightG(trip, bag) + sumBy(entries, getEntryWeightG);
+    const allowanceG = getAllowanceG(trip, bag);
+    return { bag, entries, totalG, allowanceG, excessG: totalG - allowanceG };
+  }),
+);
+
+/** An excess under 50 g would be shown as "0 kg over". */
+export function isOverweight({ excessG }: BagLoad): boolean {
+  return excessG >= 50;
+}
+
+export function hasTooManyLiquids({ bag, entries }: BagLoad): boolean {
+  const liquidCount = sumBy(entries, ({ isLiquid, qty }) => (isLiquid ? qty : 0));
+  return bag === 'carry' && liquidCount > MAX_CABIN_LIQUID_COUNT;
+}
