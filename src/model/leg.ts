@@ -1,6 +1,8 @@
 import { object, type InferType } from 'yup';
 import { booleanField, createListField, localDateTimeField, textField } from './schemaFields';
 
+export const FIRST_BOOKING_GROUP = 'A';
+
 export const legSchema = object({
   id: textField,
   flightNo: textField,
@@ -10,6 +12,7 @@ export const legSchema = object({
   arrLocal: localDateTimeField,
   depTerminal: textField.optional(),
   arrTerminal: textField.optional(),
+  /** Legs with equal values are on one ticket. */
   bookingGroup: textField,
   /** True when checked bags continue from this leg to the next without being collected. */
   bagsThrough: booleanField,
