@@ -1,12 +1,12 @@
 import type { WeatherUpstream } from '../../server/upstreams/types';
-import { addDays, countDaysInclusive } from '../../src/model/dates';
+import { getTypicalWeather, listDates } from '../../src/planning/weather/typicalWeather';
 
-export const getSampleWeather: WeatherUpstream = async ({ start, end }) => ({
-  isSample: true,
-  days: Array.from({ length: countDaysInclusive(start, end) }, (_, index) => ({
-    date: addDays(start, index),
-    tMinC: 12,
-    tMaxC: 21,
-    precipProb: 30,
-  })),
-});
+/** For a place that has no climate station nearby. */
+const FALLBACK_WEATHER = { tMinC: 12, tMaxC: 21, precipProb: 30 };
+
+/** Forecast and history both give the bundled climate normals, whatever the current date is. */
+export const getSampleWeather: WeatherUpstream = async (query) => {
+  const typicalDays = getTypicalWeather(query.lat, query.lon, query);
+  const fallbackDays = listDates(query).map((date) => ({ date, ...FALLBACK_WEATHER }));
+  return { days: typicalDays.length > 0 ? typicalDays : fallbackDays, isSample: true };
+};

@@ -1,8 +1,9 @@
 import { number, object } from 'yup';
 import { formatCoordinate, type WeatherQuery } from '../../api/requests';
 import { sumBy } from '../../src/model/collections';
-import { addDays, addMonths, countDaysInclusive, type IsoDate } from '../../src/model/dates';
+import { addDays, addMonths, type IsoDate } from '../../src/model/dates';
 import { createListField, dateField } from '../../src/model/schemaFields';
+import { listDates } from '../../src/planning/weather/typicalWeather';
 import type { Attribution, WeatherDay } from '../../src/services/remote';
 import { ApiError } from '../apiError';
 import { fetchJson } from './fetchJson';
@@ -135,9 +136,7 @@ export function createHistoricalUpstream(url: string): WeatherUpstream {
     if (recordsByDate.size === 0)
       throw new ApiError('noData', 'The historical weather upstream has no data for this query');
 
-    const dayCount = countDaysInclusive(query.start, query.end);
-    const dates = Array.from({ length: dayCount }, (_, index) => addDays(query.start, index));
-    const days = dates.flatMap((date) => {
+    const days = listDates(query).flatMap((date) => {
       const records = yearOffsets.flatMap(
         (offset) => recordsByDate.get(subtractYears(date, offset)) ?? [],
       );
