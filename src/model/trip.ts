@@ -44,8 +44,8 @@ export type TripDetails = InferType<typeof tripDetailsSchema>;
 
 export const tripSchema = tripDetailsSchema.shape({
   id: textField,
-  createdAt: textField,
-  updatedAt: textField,
+  createdAt: textField.datetime(),
+  updatedAt: textField.datetime(),
   documents: tripDocumentsSchema.defined(),
   legs: createListField(legSchema),
   options: createListField(optionSchema),
