@@ -10,7 +10,7 @@ export function createMemoryStorage(
   const entries = new Map(initialEntries);
   return {
     entries,
-    capacity: Infinity,
+    getFreeLength: () => Infinity,
     getAllKeys: async () => [...entries.keys()],
     getItem: async (key) => entries.get(key) ?? null,
     async setItem(key, value) {

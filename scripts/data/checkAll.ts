@@ -1,28 +1,18 @@
-import { readdirSync } from 'node:fs';
-import path from 'node:path';
 import { array, object, string, ValidationError, type Schema } from 'yup';
 import { toIsoDate } from '../../src/model/dates';
 import { DATA_VERSION } from '../../src/reference/dataset';
-import { webUrlField, type SubjectCheck } from './datasetCheck';
-import { readJson, REFERENCE_DIRECTORY } from './files';
+import { dataSourceSchema, type SubjectCheck } from './datasetCheck';
+import { listDataFiles, readJson, REFERENCE_DIRECTORY } from './files';
 import { loadSubjectModules } from './subjects';
 
 const MAX_PRINTED_ERRORS = 10;
-
-const sourceSchema = object({
-  name: string().required(),
-  url: webUrlField.optional(),
-  licence: string().required(),
-  credit: string(),
-  dataDate: string().matches(/^\d{4}(-\d{2}){0,2}$/),
-});
 
 function validateDataset(relativePath: string, recordSchema: Schema | undefined): string[] {
   if (!recordSchema) return ['no check.ts declares a record schema for this file'];
   const datasetSchema = object({
     title: string().required(),
     version: string().required().oneOf([DATA_VERSION]),
-    sources: array(sourceSchema).required().min(1),
+    sources: array(dataSourceSchema).required().min(1),
     records: array(recordSchema).required().min(1),
   });
   try {
@@ -39,9 +29,7 @@ function validateDataset(relativePath: string, recordSchema: Schema | undefined)
 
 const subjects = loadSubjectModules<SubjectCheck>('check.ts');
 const recordSchemas = new Map(subjects.flatMap(([, check]) => Object.entries(check.recordSchemas)));
-const dataFiles = readdirSync(REFERENCE_DIRECTORY, { recursive: true, encoding: 'utf8' })
-  .filter((file) => file.endsWith('.json'))
-  .map((file) => file.replaceAll(path.sep, '/'));
+const dataFiles = listDataFiles();
 
 let failedCount = 0;
 for (const file of dataFiles) {

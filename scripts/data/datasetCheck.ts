@@ -1,4 +1,4 @@
-import { string, type Schema } from 'yup';
+import { object, string, type Schema } from 'yup';
 import { toIsoDate, type IsoDate } from '../../src/model/dates';
 import { dateField, textField } from '../../src/model/schemaFields';
 import type { Dataset } from '../../src/reference/dataset';
@@ -46,4 +46,12 @@ export const reviewDateField = dateField.test({
   message: '${path} is in the future: ${value}',
   skipAbsent: true,
   test: (date) => date <= toIsoDate(new Date()),
+});
+
+export const dataSourceSchema = object({
+  name: string().required(),
+  url: webUrlField.optional(),
+  licence: string().required(),
+  credit: string(),
+  dataDate: string().matches(/^\d{4}(-\d{2}){0,2}$/),
 });

@@ -1,9 +1,17 @@
-import { mkdirSync, readFileSync, writeFileSync } from 'node:fs';
+import { mkdirSync, readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { parse } from 'csv-parse/sync';
 import { DATA_VERSION, type Dataset } from '../../src/reference/dataset';
 
 export const REFERENCE_DIRECTORY = path.resolve(__dirname, '../../src/reference');
+
+/** Paths relative to `REFERENCE_DIRECTORY`, with forward slashes. */
+export function listDataFiles(): string[] {
+  return readdirSync(REFERENCE_DIRECTORY, { recursive: true, encoding: 'utf8' })
+    .filter((file) => file.endsWith('.json'))
+    .map((file) => file.replaceAll(path.sep, '/'))
+    .sort();
+}
 
 export function readCsv<Column extends string>(
   ...pathSegments: string[]

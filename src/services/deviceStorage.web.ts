@@ -1,10 +1,11 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { KeyValueStorage } from './keyValueStorage';
 
+const LOCAL_STORAGE_QUOTA = 5_000_000;
+
 export const deviceStorage: KeyValueStorage = {
   ...AsyncStorage,
-  // The localStorage quota of one origin.
-  capacity: 5_000_000,
+  getFreeLength: (usedLength) => LOCAL_STORAGE_QUOTA - usedLength,
   subscribe(onExternalChange) {
     const handleStorageEvent = ({ key }: StorageEvent): void => {
       if (key !== null) onExternalChange(key);

@@ -97,9 +97,8 @@ export function createAppStore({ storage, clock, onEditRefused }: AppStoreOption
     },
 
     deleteTrip(tripId) {
-      // The chat goes first, so that an interruption cannot leave a chat without its trip.
-      editRecord({ kind: 'chat', id: tripId }, () => undefined);
       editRecord({ kind: 'trip', id: tripId }, () => undefined);
+      editRecord({ kind: 'chat', id: tripId }, () => undefined);
     },
 
     updateChat(tripId, update) {

@@ -1,40 +1,18 @@
 import { createContext, use, useCallback } from 'react';
 import { useStore } from 'zustand';
 import type { ChatMessage } from '../model/chat';
-import { memoizeByIdentity } from '../model/memoize';
-import { EMPTY_PROFILE, type Profile } from '../model/profile';
-import { DEFAULT_SETTINGS, type Settings } from '../model/settings';
-import { compareStrings } from '../model/text';
+import type { Profile } from '../model/profile';
+import type { Settings } from '../model/settings';
 import type { Trip } from '../model/trip';
 import type { Units } from '../model/units';
 import { getDeviceLocale } from '../services/deviceLocale';
-import type { AppState, RecordTables } from './appState';
+import type { AppState } from './appState';
 import type { AppStore, Updater } from './appStore';
-import { SINGLETON_ID } from './records';
+import { selectProfile, selectSettings, selectTrips } from './selectors';
 
 export const AppStoreContext = createContext<AppStore | undefined>(undefined);
 
 const NO_MESSAGES: ChatMessage[] = [];
-
-const sortTrips = memoizeByIdentity((trips: RecordTables['trip']) =>
-  Object.values(trips).sort(
-    (left, right) =>
-      compareStrings(left.departDate, right.departDate) || compareStrings(left.id, right.id),
-  ),
-);
-
-/** In ascending order of departure. */
-export function selectTrips(state: AppState): Trip[] {
-  return sortTrips(state.tables.trip);
-}
-
-export function selectSettings(state: AppState): Settings {
-  return state.tables.settings[SINGLETON_ID] ?? DEFAULT_SETTINGS;
-}
-
-export function selectProfile(state: AppState): Profile {
-  return state.tables.profile[SINGLETON_ID] ?? EMPTY_PROFILE;
-}
 
 export function useAppStore(): AppStore {
   const store = use(AppStoreContext);

@@ -24,6 +24,11 @@ function isDeferred({ address, text }: StoredText, today: IsoDate): boolean {
   return returnDate !== undefined && returnDate < today;
 }
 
+/** Left behind when the app stopped partway through deleting a trip. */
+function isOrphanedChat({ kind, id }: RecordAddress, keys: readonly string[]): boolean {
+  return kind === 'chat' && !keys.includes(getStorageKey({ kind: 'trip', id }));
+}
+
 function splitIntoBatches(storedTexts: readonly StoredText[]): StoredText[][] {
   const batches: StoredText[][] = [];
   let batchLength = Infinity;
@@ -61,4 +66,8 @@ export async function loadRecords(
     repository.adoptStoredTexts(batch.filter(({ address }) => !repository.isKnown(address)));
   }
   repository.state.setState({ loadStatus: 'complete' });
+
+  for (const address of addresses.filter((candidate) => isOrphanedChat(candidate, keys))) {
+    repository.applyEdit(address, () => undefined, undefined);
+  }
 }

@@ -20,6 +20,13 @@ export interface StoredText {
   text: string | null | undefined;
 }
 
+interface PendingWrite {
+  address: RecordAddress;
+  edits: RecordEdit[];
+  /** A write that has not reported success. It may have reached storage all the same. */
+  unconfirmedWrite?: { text: string | null; editCount: number };
+}
+
 class NewerVersionError extends Error {}
 
 function classifyWriteError(error: unknown): SaveFailure {
@@ -33,10 +40,7 @@ function classifyWriteError(error: unknown): SaveFailure {
  */
 export class RecordRepository {
   readonly state: StoreApi<AppState> = createStore(() => INITIAL_STATE);
-  private readonly pendingEdits = new Map<
-    string,
-    { address: RecordAddress; edits: RecordEdit[] }
-  >();
+  private readonly pendingWrites = new Map<string, PendingWrite>();
   /** The text that this instance last read from or wrote to each key. */
   private readonly knownTexts = new Map<string, StoredText['text']>();
   private queueTail: Promise<unknown> = Promise.resolve();
@@ -53,7 +57,7 @@ export class RecordRepository {
         text === null ? undefined : decodeEnvelope(address.kind, parseEnvelope(text ?? ''));
       this.setUnreadableCause(address, decoded?.cause);
       if (decoded?.cause) continue;
-      const edits = this.pendingEdits.get(key)?.edits ?? [];
+      const edits = this.pendingWrites.get(key)?.edits ?? [];
       entries.push({ address, value: edits.reduce((value, edit) => edit(value), decoded?.value) });
     }
     this.state.setState(({ tables }) => ({ tables: applyEntries(tables, entries) }));
@@ -66,9 +70,9 @@ export class RecordRepository {
   /** `value` is the result of `edit` on the current state. */
   applyEdit(address: RecordAddress, edit: RecordEdit, value: RecordValue | undefined): void {
     const key = getStorageKey(address);
-    const pending = this.pendingEdits.get(key) ?? { address, edits: [] };
+    const pending = this.pendingWrites.get(key) ?? { address, edits: [] };
     pending.edits.push(edit);
-    this.pendingEdits.set(key, pending);
+    this.pendingWrites.set(key, pending);
     this.state.setState(({ tables }) => ({ tables: applyEntries(tables, [{ address, value }]) }));
     void this.flush();
   }
@@ -77,9 +81,9 @@ export class RecordRepository {
   flush(): Promise<boolean> {
     return this.enqueue(async () => {
       let saveFailure: SaveFailure | undefined;
-      for (const { address, edits } of [...this.pendingEdits.values()]) {
+      for (const pending of [...this.pendingWrites.values()]) {
         try {
-          await this.writeRecord(address, edits);
+          await this.writeRecord(pending);
         } catch (error) {
           saveFailure = classifyWriteError(error);
         }
@@ -110,7 +114,7 @@ export class RecordRepository {
         await this.storage.removeItem(key);
         this.knownTexts.set(key, null);
       }
-      this.pendingEdits.clear();
+      this.pendingWrites.clear();
       this.state.setState({ ...INITIAL_STATE, loadStatus: 'complete' });
     });
   }
@@ -126,11 +130,17 @@ export class RecordRepository {
     const key = getStorageKey(address);
     const text = await this.storage.getItem(key);
     const knownText = this.knownTexts.has(key) ? this.knownTexts.get(key) : null;
-    if (text !== knownText) this.adoptStoredTexts([{ address, text }]);
+    if (text === knownText) return text;
+
+    const pending = this.pendingWrites.get(key);
+    if (pending?.unconfirmedWrite?.text === text)
+      pending.edits.splice(0, pending.unconfirmedWrite.editCount);
+    this.adoptStoredTexts([{ address, text }]);
     return text;
   }
 
-  private async writeRecord(address: RecordAddress, edits: RecordEdit[]): Promise<void> {
+  private async writeRecord(pending: PendingWrite): Promise<void> {
+    const { address, edits } = pending;
     const key = getStorageKey(address);
     const storedText = await this.readLatestText(address);
     const cause = this.getUnreadableCause(address);
@@ -143,13 +153,15 @@ export class RecordRepository {
       }));
     }
 
-    const writtenEditCount = edits.length;
+    const editCount = edits.length;
     const value = this.state.getState().tables[address.kind][address.id];
     const text = value === undefined ? null : encodeRecord(value);
+    pending.unconfirmedWrite = { text, editCount };
     await (text === null ? this.storage.removeItem(key) : this.storage.setItem(key, text));
     this.knownTexts.set(key, text);
-    edits.splice(0, writtenEditCount);
-    if (edits.length === 0) this.pendingEdits.delete(key);
+    pending.unconfirmedWrite = undefined;
+    edits.splice(0, editCount);
+    if (edits.length === 0) this.pendingWrites.delete(key);
   }
 
   private getUnreadableCause(address: RecordAddress): UnreadableCause | undefined {

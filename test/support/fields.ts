@@ -11,7 +11,7 @@ export async function enterText(label: string, text: string) {
 }
 
 export async function setSwitch(label: string, isOn: boolean) {
-  await act(async () => fireEvent(screen.getByLabelText(label), 'valueChange', isOn));
+  await act(async () => void fireEvent(screen.getByLabelText(label), 'valueChange', isOn));
 }
 
 /** Sets a date (`YYYY-MM-DD`) or a time (`HH:mm`) through the platform's picker. */

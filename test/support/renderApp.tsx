@@ -1,5 +1,5 @@
 import { timeoutManager } from '@tanstack/react-query';
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { act, configure, fireEvent, render, screen } from '@testing-library/react-native';
 import { createMemoryStorage, type MemoryStorage } from '../../dev/memoryStorage';
 import { createStorageEntries, type SeedData } from '../../dev/samples/storageEntries';
 import { App } from '../../src/App';
@@ -10,6 +10,8 @@ import { tripSchema, type Trip } from '../../src/model/trip';
 import type { Services } from '../../src/services/services';
 import { matchLabelStart } from './labels';
 import { TEST_TODAY } from './planContext';
+
+configure({ asyncUtilTimeout: 15_000 });
 
 // react-query's cache timers would otherwise keep the Jest worker alive.
 timeoutManager.setTimeoutProvider({
@@ -31,7 +33,7 @@ export async function renderApp({ today = TEST_TODAY, services, ...options }: Re
   const clock = { now: () => toDeviceDate(today).getTime() };
   useFeedbackStore.setState({ toast: undefined, confirmation: undefined });
   render(<App services={{ clock, storage, ...services }} />);
-  await screen.findByLabelText('New trip', {}, { timeout: 30_000 });
+  await screen.findByLabelText('New trip');
 
   /** Throws when the app stored a trip that it could not read back. */
   function readStoredTrips(): Trip[] {
