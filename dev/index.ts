@@ -6,12 +6,14 @@ import { systemClock } from '../src/services/clock';
 import { deviceStorage } from '../src/services/deviceStorage';
 import type { Services } from '../src/services/services';
 import { createDevReminders } from './reminders/devReminders';
+import { addSampleTrips } from './samples/addSampleTrips';
 
 const apiUrl = process.env.EXPO_PUBLIC_API_URL;
+const hasSampleTrips = process.env.EXPO_PUBLIC_SAMPLE_TRIPS === 'true';
 
 const services: Services = {
   clock: systemClock,
-  storage: deviceStorage,
+  storage: hasSampleTrips ? addSampleTrips(deviceStorage) : deviceStorage,
   reminders: createDevReminders(),
   remote: apiUrl ? createApiClient(apiUrl) : undefined,
 };
