@@ -1,40 +1,75 @@
 import type { ReactElement } from 'react';
+import { shallow } from 'zustand/shallow';
 import type { TaskDraft } from '../model/task';
 import type { Trip } from '../model/trip';
-import { getTaskState, setTaskDone } from '../planning/timeline/taskState';
+import { getTaskState, setTaskDone, type TaskState } from '../planning/timeline/taskState';
 import { useUpdateTrip } from '../store/hooks';
+import { showToast } from './feedback/feedbackStore';
 import { Text } from './Text';
 import { TickRow, type TickRowProps } from './TickRow';
 
-interface TaskRowProps extends Pick<TickRowProps, 'detail' | 'trailing' | 'children'> {
-  trip: Trip;
-  task: TaskDraft;
+type RowContent = Pick<TickRowProps, 'detail' | 'trailing' | 'children'>;
+
+interface TaskStateRowProps extends RowContent {
+  tripId: string;
+  task: TaskDraft & TaskState;
+  /** For a list from which a tick can remove the row. */
+  offersUndo?: boolean;
 }
 
-/** The one control that ticks a task, on whichever screen it appears. */
-export function TaskRow({
-  trip,
+/** A `memo` comparator for list rows. Each edit rebuilds the task objects, so identity differs. */
+export function areTaskPropsEqual<Props extends { task: TaskDraft }>(
+  previous: Props,
+  next: Props,
+): boolean {
+  return shallow(previous.task, next.task) && shallow({ ...previous, task: next.task }, next);
+}
+
+/** Takes no `Trip`, so that a memoized list row is not re-rendered by a tick on another row. */
+export function TaskStateRow({
+  tripId,
   task,
   detail = task.reason,
+  offersUndo,
   trailing,
   children,
-}: TaskRowProps): ReactElement {
-  const updateTrip = useUpdateTrip(trip.id);
-  const { done, reopenedReason } = getTaskState(trip, task);
+}: TaskStateRowProps): ReactElement {
+  const updateTrip = useUpdateTrip(tripId);
+
+  function handleChange(done: boolean): void {
+    const isSaved = updateTrip((trip) => setTaskDone(trip, task, done));
+    if (isSaved && done && offersUndo)
+      showToast({
+        message: `Done: ${task.title}`,
+        action: { label: 'Undo', onPress: () => handleChange(false) },
+      });
+  }
+
   return (
     <TickRow
       title={task.title}
       detail={detail}
-      isChecked={done}
-      onChange={(isChecked) => updateTrip((current) => setTaskDone(current, task, isChecked))}
+      isChecked={task.done}
+      onChange={handleChange}
       trailing={trailing}
     >
-      {reopenedReason && (
+      {task.reopenedReason && (
         <Text variant="caption" tone="warn">
-          {reopenedReason}
+          {task.reopenedReason}
         </Text>
       )}
       {children}
     </TickRow>
   );
+}
+
+interface TaskRowProps extends RowContent {
+  trip: Trip;
+  task: TaskDraft;
+}
+
+/** The one control that ticks a task, on whichever screen it appears. */
+export function TaskRow({ trip, task, ...content }: TaskRowProps): ReactElement {
+  const { done, reopenedReason } = getTaskState(trip, task);
+  return <TaskStateRow {...content} tripId={trip.id} task={{ ...task, done, reopenedReason }} />;
 }

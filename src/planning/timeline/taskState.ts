@@ -20,18 +20,15 @@ export function findStoredTask(trip: Trip, taskId: string): Task | undefined {
 export function getTaskState(trip: Trip, draft: TaskDraft): TaskState {
   const stored = findStoredTask(trip, draft.id);
   if (!stored?.done) return { done: false };
-  if (stored.inputs === draft.inputs) return { done: true };
-  return {
-    done: false,
-    reopenedReason: `Reopened because the trip changed. You ticked it for: ${stored.inputs}.`,
-  };
+  if (draft.inputs === '' || stored.inputs === draft.inputs) return { done: true };
+  const previousInputs = stored.inputs && ` You ticked it for: ${stored.inputs}.`;
+  return { done: false, reopenedReason: `Reopened because the trip changed.${previousInputs}` };
 }
 
-/** Stores the whole task, so that a tick outlives the rule that generated it. */
-export function setTaskDone(trip: Trip, draft: TaskDraft, done: boolean): Trip {
+/** Copies field by field, because `draft` may carry derived fields that must not be stored. */
+function createStoredTask(draft: TaskDraft): Task {
   const { id, milestone, title, reason, inputs, dueDate, section, url } = draft;
-  const { source = 'auto', remind } = findStoredTask(trip, id) ?? {};
-  const task: Task = {
+  return {
     id,
     milestone,
     title,
@@ -40,9 +37,33 @@ export function setTaskDone(trip: Trip, draft: TaskDraft, done: boolean): Trip {
     dueDate,
     section,
     url,
-    source,
-    remind,
-    done,
+    source: 'auto',
+    done: false,
   };
-  return { ...trip, tasks: upsertById(trip.tasks, task) };
+}
+
+function hasUserState({ source, done, remind }: Task): boolean {
+  return source === 'user' || done || remind !== undefined;
+}
+
+export function saveTask(trip: Trip, task: Task): Trip {
+  return { ...trip, tasks: upsertById(trip.tasks, task).filter(hasUserState) };
+}
+
+/** Stores the whole task, so that a tick outlives the rule that generated it. */
+export function setTaskDone(trip: Trip, draft: TaskDraft, done: boolean): Trip {
+  const stored = findStoredTask(trip, draft.id);
+  const task = stored?.source === 'user' ? stored : createStoredTask(draft);
+  return saveTask(trip, { ...task, remind: stored?.remind, done });
+}
+
+/** Keeps the stored inputs, so that a reopened task stays reopened. */
+export function setTaskReminder(trip: Trip, draft: TaskDraft, remind: boolean): Trip {
+  return saveTask(trip, { ...(findStoredTask(trip, draft.id) ?? createStoredTask(draft)), remind });
+}
+
+/** Also clears each task's own switch, so that every task follows the trip's. */
+export function setTripReminders(trip: Trip, remindAll: boolean): Trip {
+  const tasks = trip.tasks.map((task) => ({ ...task, remind: undefined })).filter(hasUserState);
+  return { ...trip, remindAll, tasks };
 }

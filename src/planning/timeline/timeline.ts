@@ -1,4 +1,4 @@
-import type { IsoDate } from '../../model/dates';
+import { addDays, type IsoDate } from '../../model/dates';
 import { MILESTONES, type Milestone, type Task, type TaskDraft } from '../../model/task';
 import { compareStrings } from '../../model/text';
 import type { Trip } from '../../model/trip';
@@ -12,13 +12,14 @@ import { listMoneyTasks } from '../money/tasks';
 import { listPackingTasks } from '../packing/tasks';
 import { getTripPhase } from '../route/tripDates';
 import { findMilestoneForDate, getMilestoneDates, listMilestones } from './milestones';
+import { listGeneralTasks } from './tasks';
 import { findStoredTask, getTaskState, type TaskState } from './taskState';
 
 export interface TimelineTask extends TaskDraft, TaskState {
   source: Task['source'];
   /** `dueDate` when the task has one, otherwise the date of its milestone. */
   date: IsoDate;
-  /** Open and due before today. A trip that has ended has no late tasks. */
+  /** Open and overdue. A trip that has ended has no late tasks. */
   isLate: boolean;
   /** The task's own switch or, until that is set, the trip's. */
   remind: boolean;
@@ -35,6 +36,7 @@ const TASK_GENERATORS: ((trip: Trip, context: PlanContext) => TaskDraft[])[] = [
   listPackingTasks,
   listMoneyTasks,
   listEmergencyTasks,
+  listGeneralTasks,
 ];
 
 function listGeneratedTasks(trip: Trip, context: PlanContext): SourcedDraft[] {
@@ -46,7 +48,7 @@ function listGeneratedTasks(trip: Trip, context: PlanContext): SourcedDraft[] {
     .map((draft) => ({ ...draft, source: 'auto' }));
 }
 
-/** Derived on each build, because the trip's dates or type may have changed since the task was saved. */
+/** The trip's dates or type may have changed since the task was saved. */
 function getUserTaskMilestone(trip: Trip, { dueDate, milestone }: Task): Milestone {
   if (dueDate) return findMilestoneForDate(trip, dueDate);
   return listMilestones(trip).includes(milestone) ? milestone : 'arrival';
@@ -56,6 +58,12 @@ function listUserTasks(trip: Trip): SourcedDraft[] {
   return trip.tasks
     .filter(({ source }) => source === 'user')
     .map((task) => ({ ...task, milestone: getUserTaskMilestone(trip, task) }));
+}
+
+/** An after-landing task gets one more day, because the landing may be at night or a day later. */
+function isOverdue({ milestone, dueDate }: TaskDraft, date: IsoDate, today: IsoDate): boolean {
+  const deadline = milestone === 'arrival' && !dueDate ? addDays(date, 1) : date;
+  return deadline < today;
 }
 
 function compareTasks(left: TimelineTask, right: TimelineTask): number {
@@ -77,9 +85,15 @@ export const buildTimeline = memoizePlan((trip, context): TimelineTask[] => {
         ...draft,
         ...state,
         date,
-        isLate: !state.done && !hasEnded && date < context.today,
+        isLate: !state.done && !hasEnded && isOverdue(draft, date, context.today),
         remind: findStoredTask(trip, draft.id)?.remind ?? trip.remindAll,
       };
     })
     .sort(compareTasks);
 });
+
+/** Ticked tasks that the timeline lacks, usually because an edit made their rule inapplicable. */
+export function listUnlistedDoneTasks(trip: Trip, context: PlanContext): Task[] {
+  const listedIds = new Set(buildTimeline(trip, context).map(({ id }) => id));
+  return trip.tasks.filter(({ id, done }) => done && !listedIds.has(id));
+}

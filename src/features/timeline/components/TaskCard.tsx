@@ -1,0 +1,122 @@
+import { memo, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { CARD_CLASSES } from '../../../components/Card';
+import { Icon, type IconName } from '../../../components/Icon';
+import { openLink } from '../../../components/openLink';
+import { StatusBadge } from '../../../components/StatusBadge';
+import { areTaskPropsEqual, TaskStateRow } from '../../../components/TaskRow';
+import { Text } from '../../../components/Text';
+import { Touchable } from '../../../components/Touchable';
+import { formatWeekdayDate } from '../../../model/dateFormat';
+import type { IsoDate } from '../../../model/dates';
+import { SECTION_TITLES } from '../../../model/section';
+import { REMINDER_CLOCK_TIME } from '../../../planning/reminders/reminderTime';
+import type { TimelineTask } from '../../../planning/timeline/timeline';
+import { SHADOWS } from '../../../theme/tokens';
+import type { TaskActions } from '../useTaskActions';
+
+interface FooterLinkProps {
+  label: string;
+  taskTitle: string;
+  icon: IconName;
+  onPress: () => void;
+}
+
+function FooterLink({ label, taskTitle, icon, onPress }: FooterLinkProps): ReactElement {
+  return (
+    <Touchable
+      label={`${label}: ${taskTitle}`}
+      onPress={onPress}
+      className="max-w-full flex-row items-center gap-1"
+    >
+      <Text variant="caption" tone="primary" className="shrink">
+        {label}
+      </Text>
+      <Icon name={icon} size={14} color="primary" />
+    </Touchable>
+  );
+}
+
+interface TaskCardProps {
+  tripId: string;
+  task: TimelineTask;
+  /** The day that a reminder would fire. Undefined when the task can have none. */
+  reminderDate: IsoDate | undefined;
+  areRemindersBlocked: boolean;
+  actions: TaskActions;
+}
+
+function TaskFooter({ task, reminderDate, actions }: TaskCardProps): ReactElement | null {
+  const { title, section, url, source, remind } = task;
+  if (!section && !url && source !== 'user' && !reminderDate) return null;
+  return (
+    <View className="flex-row items-end border-t border-edge pl-4">
+      <View className="flex-1 flex-row flex-wrap gap-x-4">
+        {section && (
+          <FooterLink
+            label={SECTION_TITLES[section]}
+            taskTitle={title}
+            icon="chevron-forward"
+            onPress={() => actions.openSection(section)}
+          />
+        )}
+        {url ? (
+          <FooterLink
+            label="Official page"
+            taskTitle={title}
+            icon="open-outline"
+            onPress={() => openLink(url)}
+          />
+        ) : null}
+        {source === 'user' && (
+          <FooterLink
+            label="Edit"
+            taskTitle={title}
+            icon="create-outline"
+            onPress={() => actions.editTask(task.id)}
+          />
+        )}
+      </View>
+      {reminderDate && (
+        <Touchable
+          role="switch"
+          label={`Remind me: ${title}`}
+          aria-checked={remind}
+          onPress={() => actions.setReminder(task, !remind)}
+          className="items-center justify-center"
+        >
+          <Icon
+            name={remind ? 'notifications' : 'notifications-outline'}
+            color={remind ? 'primary' : 'muted'}
+          />
+        </Touchable>
+      )}
+    </View>
+  );
+}
+
+export const TaskCard = memo(function TaskCard(props: TaskCardProps): ReactElement {
+  const { tripId, task, reminderDate, areRemindersBlocked } = props;
+  const hasReminder = task.remind && reminderDate !== undefined && !areRemindersBlocked;
+  return (
+    <View className={CARD_CLASSES} style={SHADOWS.card}>
+      <TaskStateRow tripId={tripId} task={task}>
+        {(task.isLate || task.dueDate || hasReminder) && (
+          <View className="flex-row flex-wrap gap-1.5 pt-1">
+            {task.isLate && <StatusBadge status="fail" label="Late" />}
+            {task.dueDate && (
+              <StatusBadge status="neutral" label={formatWeekdayDate(task.dueDate)} />
+            )}
+            {hasReminder && (
+              <StatusBadge
+                status="neutral"
+                label={`Reminder ${formatWeekdayDate(reminderDate)}, ${REMINDER_CLOCK_TIME}`}
+              />
+            )}
+          </View>
+        )}
+      </TaskStateRow>
+      <TaskFooter {...props} />
+    </View>
+  );
+}, areTaskPropsEqual);
