@@ -1,5 +1,9 @@
 import { importCurrencies } from './importCurrencies';
+import { importPayments, importRoamingArea, importTipping } from './importCustoms';
 
 export function importData(): void {
   importCurrencies();
+  importTipping();
+  importPayments();
+  importRoamingArea();
 }

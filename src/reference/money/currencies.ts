@@ -1,3 +1,4 @@
+import Big from 'big.js';
 import { createLazy } from '../../model/memoize';
 import { formatDecimal, type Decimal } from '../../model/money';
 import type { Dataset } from '../dataset';
@@ -29,8 +30,18 @@ export function findCurrency(code: string): Currency | undefined {
   return getCurrenciesByCode().get(code);
 }
 
+/** "Japanese Yen (JPY)", or only the code when the data lacks it. */
+export function formatCurrencyName(code: string): string {
+  const currency = findCurrency(code);
+  return currency ? `${currency.name} (${code})` : code;
+}
+
 export function getCurrencyDigits(code: string): number {
   return findCurrency(code)?.digits ?? DEFAULT_DIGITS;
+}
+
+export function roundMoney(amount: Decimal, currencyCode: string): Decimal {
+  return new Big(amount).toFixed(getCurrencyDigits(currencyCode), Big.roundHalfUp);
 }
 
 /** Rounds half up to the currency's digits: "1,150.32 EUR", "16,240 JPY". */
