@@ -27,7 +27,8 @@ const fetchedRateSchema = exchangeRateSchema.shape({
 export type FetchedRate = InferType<typeof fetchedRateSchema>;
 
 export const moneyPlanSchema = object({
-  rateSource: createEnumField(['manual', 'fetched']),
+  /** Undefined until the user chooses or a rate is fetched. */
+  rateSource: createEnumField(['manual', 'fetched']).optional(),
   /** Each list holds at most one rate for a pair of currencies, in either direction. */
   manualRates: createListField(exchangeRateSchema),
   fetchedRates: createListField(fetchedRateSchema),
@@ -40,9 +41,11 @@ export const moneyPlanSchema = object({
   simPrices: object({ eSIM: amountField, roaming: amountField, localSIM: amountField }).defined(),
 });
 export type MoneyPlan = InferType<typeof moneyPlanSchema>;
+export type RateSourceChoice = NonNullable<MoneyPlan['rateSource']>;
+export type DataUse = MoneyPlan['dataUse'];
+export type SimOption = keyof MoneyPlan['simPrices'];
 
 export const EMPTY_MONEY_PLAN: MoneyPlan = {
-  rateSource: 'manual',
   manualRates: [],
   fetchedRates: [],
   cashAmount: '',

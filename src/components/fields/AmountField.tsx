@@ -9,6 +9,8 @@ const MAX_AMOUNT_LENGTH = 24;
 
 export interface AmountFieldProps extends FieldProps {
   currencyCode?: string;
+  /** True while the text is a result and not the user's input, so it needs no reading back. */
+  isComputed?: boolean;
 }
 
 /** Does not round, because the user must see exactly what was parsed. */
@@ -19,8 +21,13 @@ function describeParsedAmount(amount: Decimal, currencyCode: string = ''): strin
 }
 
 /** `value` is the text as typed. amountInput.ts validates it and converts it to and from storage. */
-export function AmountField({ currencyCode, hint, ...props }: AmountFieldProps): ReactElement {
-  const amount = parseAmountInput(props.value);
+export function AmountField({
+  currencyCode,
+  isComputed,
+  hint,
+  ...props
+}: AmountFieldProps): ReactElement {
+  const amount = isComputed ? undefined : parseAmountInput(props.value);
   return (
     <TextField
       {...props}

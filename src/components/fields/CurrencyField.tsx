@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { findCurrency } from '../../reference/money/currencies';
+import { formatCurrencyName } from '../../reference/money/currencies';
 import { searchCurrencies } from '../../reference/money/searchCurrencies';
 import type { FieldProps } from './FieldFrame';
 import { LookupField, type LookupResult } from './LookupField';
@@ -9,11 +9,10 @@ function searchCurrencyResults(query: string): LookupResult[] {
 }
 
 export function CurrencyField(props: FieldProps): ReactElement {
-  const currency = props.value ? findCurrency(props.value) : undefined;
   return (
     <LookupField
       {...props}
-      displayValue={currency ? `${currency.name} (${currency.code})` : props.value}
+      displayValue={formatCurrencyName(props.value)}
       icon="cash-outline"
       searchLabel="Currency, country or code"
       search={searchCurrencyResults}

@@ -2,7 +2,7 @@ import { string } from 'yup';
 import { parseDecimal, type Decimal } from '../../model/money';
 import { getDeviceLocale } from '../../services/deviceLocale';
 
-export const INVALID_AMOUNT_MESSAGE = 'Enter an amount in figures, such as 1250 or 12.50.';
+const INVALID_AMOUNT_MESSAGE = 'Enter an amount in figures, such as 1250 or 12.50.';
 
 /** Parses an `AmountField`'s text. Returns undefined for empty or invalid text. */
 export function parseAmountInput(text: string): Decimal | undefined {
@@ -17,8 +17,13 @@ export function formatAmountInput(amount: Decimal): string {
   return amount.replace('.', getDeviceLocale().decimalSeparator);
 }
 
-export function isValidAmountInput(text: string = ''): boolean {
+function isValidAmountInput(text: string = ''): boolean {
   return text.trim() === '' || parseAmountInput(text) !== undefined;
+}
+
+/** The same rule as `amountInputSchema`, for a field outside a form. */
+export function findAmountError(text: string): string | undefined {
+  return isValidAmountInput(text) ? undefined : INVALID_AMOUNT_MESSAGE;
 }
 
 /** Validates an `AmountField`'s text. Accepts empty text unless `.required()` is added. */

@@ -1,9 +1,89 @@
-// SCAFFOLD: not implemented yet.
-import type { ReactElement } from 'react';
+import { useDeferredValue, useState, type ReactElement } from 'react';
+import { RadioChips } from '../../components/Chips';
 import { Screen } from '../../components/layout/Screen';
-import { SECTION_TITLES } from '../../model/section';
+import { SectionHeading } from '../../components/SectionHeading';
+import { TaskGroup } from '../../components/TaskGroup';
+import { removeDuplicates } from '../../model/collections';
+import type { Trip } from '../../model/trip';
+import { listForeignCountries, listLocalCurrencies } from '../../planning/money/currencies';
+import { findPairRate, getHomeCurrency, removePairRate } from '../../planning/money/rates';
+import { listPaymentTasks } from '../../planning/money/tasks';
 import type { TripScreenProps } from '../../routes';
+import { usePlanContext } from '../../store/planContext';
+import { CashCard } from './components/CashCard';
+import { Converter } from './components/Converter';
+import { CurrencyPairCard } from './components/CurrencyPairCard';
+import { CurrencyTiles } from './components/CurrencyTiles';
+import { SimPlanner } from './components/SimPlanner';
+import { TippingCard } from './components/TippingCard';
+import { useRateFetch, type CurrencyPair } from './useRateFetch';
 
-export function MoneyScreen({ trip }: TripScreenProps): ReactElement {
-  return <Screen title={SECTION_TITLES.Money} overline={trip.name} />;
+/** Includes the currencies of the Compare options, which need a rate to be ranked by price. */
+function listConvertibleCurrencies(trip: Trip, home: string, selected: string): string[] {
+  const codes = [
+    ...listLocalCurrencies(trip),
+    ...trip.options.map(({ currency }) => currency),
+    selected,
+  ];
+  return removeDuplicates(codes).filter((code) => code !== '' && code !== home);
+}
+
+/** For display only. Hides the pair's stored fetched rate when there is a manual rate to use. */
+function fallBackToManualRate(trip: Trip, { home, local }: CurrencyPair): Trip {
+  const { manualRates, fetchedRates } = trip.money;
+  if (!findPairRate(manualRates, home, local)) return trip;
+  return {
+    ...trip,
+    money: { ...trip.money, fetchedRates: removePairRate(fetchedRates, home, local) },
+  };
+}
+
+function PlanSections({ trip }: TripScreenProps): ReactElement {
+  const context = usePlanContext();
+  const paymentTasks = listPaymentTasks(trip, context);
+  return (
+    <>
+      <SectionHeading title="Cards and cash" />
+      {paymentTasks.length > 0 && (
+        <TaskGroup title="Before you go" trip={trip} tasks={paymentTasks} />
+      )}
+      <CashCard trip={trip} />
+      {listForeignCountries(trip, context.profile).map((code) => (
+        <TippingCard key={code} countryCode={code} />
+      ))}
+      <SimPlanner trip={trip} />
+    </>
+  );
+}
+
+export function MoneyScreen({ trip: storedTrip }: TripScreenProps): ReactElement {
+  const home = getHomeCurrency(storedTrip, usePlanContext().profile);
+  const [selectedCurrency, setSelectedCurrency] = useState('');
+  const currencies = listConvertibleCurrencies(storedTrip, home, selectedCurrency);
+  const local = selectedCurrency || (currencies[0] ?? '');
+  const pair = { home, local };
+  const rateFetch = useRateFetch(storedTrip, pair);
+  const trip = rateFetch.status === 'failed' ? fallBackToManualRate(storedTrip, pair) : storedTrip;
+  // The sections below the converter render after the first paint, so the screen opens sooner.
+  const hasPainted = useDeferredValue(true, false);
+
+  return (
+    <Screen title="Money" overline={trip.name}>
+      <CurrencyTiles trip={trip} homeCurrency={home} />
+      <SectionHeading title="Converter" />
+      {currencies.length > 1 && (
+        <RadioChips
+          label="Currency"
+          choices={currencies.map((code) => ({ value: code, label: code }))}
+          value={local}
+          onChange={setSelectedCurrency}
+        />
+      )}
+      {currencies.includes(local) && (
+        <Converter key={`${home}/${local}`} trip={trip} pair={pair} rateFetch={rateFetch} />
+      )}
+      <CurrencyPairCard pair={pair} onChangeLocal={setSelectedCurrency} />
+      {hasPainted && <PlanSections trip={trip} />}
+    </Screen>
+  );
 }

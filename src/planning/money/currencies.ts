@@ -2,8 +2,15 @@ import { removeDuplicates } from '../../model/collections';
 import type { Profile } from '../../model/profile';
 import type { Trip } from '../../model/trip';
 import { findCountry } from '../../reference/places/countries';
-import { listStayCountries } from '../route/stays';
+import { getEntryCountry } from '../../reference/places/entryAreas';
+import { getHomeCountry, listStayCountries } from '../route/stays';
 import { getHomeCurrency } from './rates';
+
+/** Compares with the home country, so a domestic flight abroad still counts as foreign. */
+export function listForeignCountries(trip: Trip, profile: Profile): string[] {
+  const homeCountry = getEntryCountry(getHomeCountry(trip, profile));
+  return listStayCountries(trip).filter((code) => getEntryCountry(code) !== homeCountry);
+}
 
 /** The currencies of the stays, in travel order. */
 export function listLocalCurrencies(trip: Trip): string[] {

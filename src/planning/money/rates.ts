@@ -37,6 +37,21 @@ export function findPairRate<Rate extends ExchangeRate>(
   return rates.find((rate) => isRateForPair(rate, first, second));
 }
 
+export function removePairRate<Rate extends ExchangeRate>(
+  rates: readonly Rate[],
+  first: string,
+  second: string,
+): Rate[] {
+  return rates.filter((rate) => !isRateForPair(rate, first, second));
+}
+
+export function upsertPairRate<Rate extends ExchangeRate>(
+  rates: readonly Rate[],
+  rate: Rate,
+): Rate[] {
+  return [...removePairRate(rates, rate.base, rate.quote), rate];
+}
+
 /** The fetched rate when that source is chosen and one is stored, otherwise the manual rate. */
 export function findActiveRate(
   plan: MoneyPlan,

@@ -1,0 +1,40 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { CurrencyField } from '../../../components/fields/CurrencyField';
+import { FoldingCard } from '../../../components/FoldingCard';
+import { useAppStore } from '../../../store/hooks';
+import type { CurrencyPair } from '../useRateFetch';
+
+interface CurrencyPairCardProps {
+  pair: CurrencyPair;
+  onChangeLocal: (currency: string) => void;
+}
+
+export function CurrencyPairCard({
+  pair: { home, local },
+  onChangeLocal,
+}: CurrencyPairCardProps): ReactElement {
+  const { updateProfile } = useAppStore();
+  return (
+    <FoldingCard
+      icon="swap-horizontal"
+      title={local ? 'Change currencies' : 'Convert another currency'}
+      detail={local ? `${local} and ${home}` : 'This trip needs no exchange'}
+    >
+      <View className="gap-3 p-4">
+        <CurrencyField
+          label="Currency to convert"
+          value={local}
+          onChange={onChangeLocal}
+          error={local === home ? 'Choose a currency other than your home one.' : undefined}
+        />
+        <CurrencyField
+          label="Home currency"
+          hint="Used for all your trips."
+          value={home}
+          onChange={(homeCurrency) => updateProfile((profile) => ({ ...profile, homeCurrency }))}
+        />
+      </View>
+    </FoldingCard>
+  );
+}
