@@ -1,4 +1,5 @@
 import { object, type InferType } from 'yup';
+import type { IsoDate } from './dates';
 import {
   booleanField,
   createEnumField,
@@ -24,6 +25,10 @@ const permitSchema = object({
   expiryDate: dateField.optional(),
 });
 export type Permit = InferType<typeof permitSchema>;
+
+export function isPermitValidOn({ expiryDate }: Permit, date: IsoDate): boolean {
+  return expiryDate === undefined || expiryDate >= date;
+}
 
 export const tripDocumentsSchema = object({
   passportChoices: createListField(object({ entryArea: textField, nationality: textField })),
