@@ -53,6 +53,8 @@ export const advicePageField = tuple([
 export interface AdviceChapter {
   url: string;
   sections: { heading: string; text: string }[];
+  /** Canadian sentences on malaria. For some countries `sections` lacks them. */
+  malaria?: string[];
 }
 
 export interface Advice {

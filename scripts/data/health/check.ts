@@ -2,7 +2,7 @@ import { array, boolean, number, object, tuple } from 'yup';
 import { removeDuplicates, sumBy } from '../../../src/model/collections';
 import type { IsoDate } from '../../../src/model/dates';
 import { createEnumField, createListField, textField } from '../../../src/model/schemaFields';
-import { isCitationOutdated } from '../../../src/planning/health/ruleFinding';
+import { isCitationOutdated } from '../../../src/model/citationAge';
 import { citeAdvicePage } from '../../../src/reference/health/advicePage';
 import { HEALTH_TOPICS, type HealthTopicRecord } from '../../../src/reference/health/healthTopics';
 import {

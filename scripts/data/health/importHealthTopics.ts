@@ -58,7 +58,7 @@ function extractTopics(
   headingPattern?: RegExp,
 ): HealthTopicRecord[] {
   if (!chapter) return [];
-  const text = getChapterText(chapter, headingPattern);
+  const text = [getChapterText(chapter, headingPattern), ...(chapter.malaria ?? [])].join('\n');
   const topics = HEALTH_TOPICS.filter(
     (topic) => patterns[topic]?.test(text) && EXCLUDED_TOPICS[country] !== topic,
   );

@@ -11,7 +11,7 @@ import {
   type RuleEffect,
 } from '../../reference/health/medicationRules';
 import { getCountryNameInSentence } from '../../reference/places/countries';
-import { formatCountryList } from './formatCountryList';
+import { formatCountryList } from '../emergency/formatCountryList';
 import { countSupplyDays } from './medicationQuantity';
 import {
   appliesToAllMedicines,

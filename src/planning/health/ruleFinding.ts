@@ -1,11 +1,6 @@
-import { addMonths, type IsoDate } from '../../model/dates';
+import { isCitationOutdated } from '../../model/citationAge';
+import type { IsoDate } from '../../model/dates';
 import { getSeverity, type Citation, type Finding } from '../../model/finding';
-
-const MAX_AGE_MONTHS = 12;
-
-export function isCitationOutdated({ reviewedOn }: Citation, today: IsoDate): boolean {
-  return addMonths(reviewedOn, MAX_AGE_MONTHS) < today;
-}
 
 /** A rule of unknown age or more than a year old is at least a Verify item, and says why. */
 export function createRuleFinding(

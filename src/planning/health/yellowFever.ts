@@ -13,7 +13,7 @@ import {
 import { getCountryNameInSentence } from '../../reference/places/countries';
 import { memoizePlan } from '../context';
 import { getOriginCountry, isDomesticTrip, listStayCountries } from '../route/stays';
-import { formatCountryList } from './formatCountryList';
+import { formatCountryList } from '../emergency/formatCountryList';
 import { listRouteStops, type RouteStop } from './routeStops';
 import { createRuleFinding } from './ruleFinding';
 

@@ -1,0 +1,40 @@
+import {
+  UK_CONSULAR_BASE_URL,
+  type Ministry,
+  type UkConsularPageRecord,
+} from '../../../src/reference/emergency/ministries';
+import { readCsv, writeDataset } from '../files';
+import { ADVICE_SOURCES } from '../health/advice';
+
+const PHONE_NOTES: Record<string, string> = { US: 'Listed with office hours' };
+
+export function importMinistries(embassyDirectory: string): void {
+  writeDataset('emergency/ministries.json', {
+    title: 'Foreign ministry directories',
+    sources: [
+      {
+        name: 'Addresses cited in government advice and other public files',
+        licence: 'Facts only',
+      },
+    ],
+    records: readCsv<'country' | 'directory_url' | 'home_consular_phone'>(
+      embassyDirectory,
+      'ministry-directories.csv',
+    ).map((row): Ministry => ({
+      country: row.country,
+      directoryUrl: row.directory_url,
+      phone: row.home_consular_phone || undefined,
+      phoneNote: PHONE_NOTES[row.country],
+    })),
+  });
+  writeDataset('emergency/ukConsularPages.json', {
+    title: 'British consular contact pages',
+    sources: [ADVICE_SOURCES.uk],
+    records: readCsv<'host' | 'urls'>(embassyDirectory, 'gb-mission-links.csv')
+      .filter(({ urls }) => urls.startsWith(UK_CONSULAR_BASE_URL))
+      .map(({ host, urls }): UkConsularPageRecord => [
+        host,
+        urls.slice(UK_CONSULAR_BASE_URL.length),
+      ]),
+  });
+}
