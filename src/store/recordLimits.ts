@@ -13,6 +13,7 @@ const COUNTED_LISTS: { [Kind in RecordKind]: (value: RecordValues[Kind]) => Coun
     [trip.packing.items, LIMITS.packingItemCount, 'packing items in a trip'],
     [trip.tasks, LIMITS.taskCount, 'tasks in a trip'],
     [trip.medications, LIMITS.medicationCount, 'medicines in a trip'],
+    [trip.emergency.airlineHotlines, LIMITS.contactCount, 'airline hotlines in a trip'],
   ],
   chat: (messages) => [[messages, LIMITS.chatMessageCount, 'messages in a chat']],
   profile: (profile) => [

@@ -1,4 +1,5 @@
 import { createLazy } from '../../model/memoize';
+import { formatList } from '../../model/text';
 import type { Dataset } from '../dataset';
 
 export const COUNTRY_FLAGS = { schengen: 'S', euMember: 'E' } as const;
@@ -57,4 +58,9 @@ const NAMES_WITH_ARTICLE =
 export function getCountryNameInSentence(code: string): string {
   const name = getCountryName(code);
   return NAMES_WITH_ARTICLE.test(name) ? `the ${name}` : name;
+}
+
+/** "Japan and the United States" */
+export function formatCountryList(countryCodes: readonly string[]): string {
+  return formatList(countryCodes.map(getCountryNameInSentence));
 }
