@@ -46,6 +46,7 @@ export const recordSchemas: SubjectCheck['recordSchemas'] = {
     text: textField.required(),
     document: textField.optional(),
     airports: createListField(airportCodeField).optional(),
+    writtenFor: countryCodeField.optional(),
     maxHours: numberField.optional(),
     exemptPermits: object({ visa: countryListField, residence: countryListField }).optional(),
     citation: citationField,

@@ -197,12 +197,14 @@ export const TRANSIT_ANNOTATIONS: Record<string, TransitAnnotation[]> = {
   ke: [
     {
       effect: 'airsideFree',
+      writtenFor: 'CA',
       text: 'Advice for Canadian citizens says that you need no eTA while you stay airside.',
     },
   ],
   lk: [
     {
       effect: 'airsideFree',
+      writtenFor: 'GB',
       text: 'Advice for British citizens says that you need no visa if you fly on within 24 hours.',
     },
   ],

@@ -23,6 +23,8 @@ const ENTRY_REASONS: Record<EntryCause, (areaName: string, city: string) => stri
     `You enter ${areaName} in ${city}, because your next flight stays inside it.`,
   airportChange: (areaName, city) => `You enter ${areaName} to change airports in ${city}.`,
   bagCollection: (_areaName, city) => `You pass border control in ${city} to collect your bags.`,
+  flightFromIreland: (areaName, city) =>
+    `You enter ${areaName} when you land in ${city} from Ireland, even without a passport check.`,
   flightToIreland: (areaName, city) =>
     `You enter ${areaName} in ${city}, because flights to Ireland leave from beyond its border control.`,
   noAirsideTransit: (areaName, city) =>

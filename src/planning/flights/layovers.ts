@@ -1,3 +1,4 @@
+import { getDatePart, getTimePart, type LocalDateTime } from '../../model/dates';
 import type { Citation } from '../../model/finding';
 import type { Trip } from '../../model/trip';
 import { findPreclearanceCitation } from '../../reference/flights/preclearance';
@@ -5,8 +6,10 @@ import { listTransitRules } from '../../reference/flights/transitRules';
 import type { Airport } from '../../reference/places/airports';
 import { getEntryArea } from '../../reference/places/entryAreas';
 import type { Journey } from '../route/journeys';
-import { getGapMinutes, type TimedLeg } from '../route/timedLegs';
+import { getGapMinutes, pairConsecutive, type TimedLeg } from '../route/timedLegs';
 import { compareTerminals } from './terminals';
+
+const NIGHT = { start: '00:00', end: '05:00' };
 
 /** Why a traveller who is only changing planes enters an area. */
 export type EntryCause =
@@ -15,6 +18,7 @@ export type EntryCause =
   | 'onwardFlight'
   | 'airportChange'
   | 'bagCollection'
+  | 'flightFromIreland'
   | 'flightToIreland'
   | 'noAirsideTransit';
 
@@ -31,6 +35,7 @@ export interface Layover {
   leaving: TimedLeg;
   /** Negative when the legs overlap. Undefined at an airport that the data lacks. */
   minutes: number | undefined;
+  isOvernight: boolean;
   hasSeparateTickets: boolean;
   changesAirport: boolean;
   /** Undefined on an airport change. */
@@ -48,7 +53,7 @@ export function hasCheckedBags({ luggagePlan }: Pick<Trip, 'luggagePlan'>): bool
   return luggagePlan !== 'carryOnOnly';
 }
 
-function findArea(airport: Airport | undefined): string | undefined {
+export function findArea(airport: Airport | undefined): string | undefined {
   return airport && getEntryArea(airport.countryCode);
 }
 
@@ -66,10 +71,11 @@ function findEntryCause(airport: Airport, transfer: Transfer): EntryCause | unde
   const area = findArea(airport);
   const nextArea = findArea(transfer.leaving.to);
   if (area === 'US') return findPreclearance(transfer.arriving) ? 'precleared' : 'usArrival';
+  // Flights within the Common Travel Area arrive and leave beyond UK border control.
+  if (area === 'GB' && findArea(transfer.arriving.from) === 'IE') return 'flightFromIreland';
+  if (area === 'GB' && nextArea === 'IE') return 'flightToIreland';
   if (nextArea === area) return 'onwardFlight';
   if (transfer.changesAirport) return 'airportChange';
-  // Flights within the Common Travel Area leave from beyond UK border control.
-  if (area === 'GB' && nextArea === 'IE') return 'flightToIreland';
   if (transfer.bags === 'collected') return 'bagCollection';
   return allowsAirsideTransit(airport) ? undefined : 'noAirsideTransit';
 }
@@ -84,6 +90,13 @@ function listBorderStops(transfer: Transfer): BorderStop[] {
   return stops;
 }
 
+function overlapsNight(arrival: LocalDateTime, departure: LocalDateTime): boolean {
+  const passesMidnight = getDatePart(departure) > getDatePart(arrival);
+  return (
+    getTimePart(arrival) < NIGHT.end || (passesMidnight && getTimePart(departure) > NIGHT.start)
+  );
+}
+
 function createLayover(arriving: TimedLeg, leaving: TimedLeg, checksBags: boolean): Layover {
   const changesAirport =
     (arriving.to?.iata ?? arriving.leg.toAirport) !==
@@ -96,6 +109,7 @@ function createLayover(arriving: TimedLeg, leaving: TimedLeg, checksBags: boolea
     changesAirport,
     bags,
     minutes: arriving.to && leaving.from ? getGapMinutes(arriving, leaving) : undefined,
+    isOvernight: overlapsNight(arriving.leg.arrLocal, leaving.leg.depLocal),
     hasSeparateTickets: arriving.leg.bookingGroup !== leaving.leg.bookingGroup,
     terminals: changesAirport
       ? undefined
@@ -106,8 +120,14 @@ function createLayover(arriving: TimedLeg, leaving: TimedLeg, checksBags: boolea
 }
 
 export function listLayovers({ legs }: Journey, trip: Pick<Trip, 'luggagePlan'>): Layover[] {
-  return legs.flatMap((arriving, index) => {
-    const leaving = legs[index + 1];
-    return leaving ? createLayover(arriving, leaving, hasCheckedBags(trip)) : [];
-  });
+  return pairConsecutive(legs).map(([arriving, leaving]) =>
+    createLayover(arriving, leaving, hasCheckedBags(trip)),
+  );
+}
+
+/** An area can be entered without a control: after US preclearance, or in the UK from Ireland. */
+export function hasEntryControl({ entryCause }: BorderStop): boolean {
+  return (
+    entryCause !== undefined && entryCause !== 'precleared' && entryCause !== 'flightFromIreland'
+  );
 }

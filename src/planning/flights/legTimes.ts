@@ -48,7 +48,7 @@ export function checkDuration(
   if (minutes <= 0) {
     return {
       isImpossible: true,
-      title: 'This flight lands before it takes off',
+      title: `The flight to ${to.city} lands before it takes off`,
       reason: 'Times are local at each airport. Check the arrival date.',
     };
   }

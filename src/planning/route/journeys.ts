@@ -1,13 +1,15 @@
-import { countMinutesBetween, MINUTES_PER_DAY } from '../../model/dates';
+import { MINUTES_PER_DAY } from '../../model/dates';
 import { getDistanceKm } from '../../model/geo';
 import type { Leg } from '../../model/leg';
 import { memoizeByIdentity } from '../../model/memoize';
 import type { Trip } from '../../model/trip';
 import { findAirport } from '../../reference/places/airports';
-import { sortLegs, type TimedLeg } from './timedLegs';
+import { getGapMinutes, pairConsecutive, sortLegs, type TimedLeg } from './timedLegs';
 
 const MAX_LAYOVER_MINUTES = MINUTES_PER_DAY;
 const SAME_CITY_RADIUS_KM = 120;
+/** Large airports this close serve one city under any name: San Francisco and Oakland. */
+const NEIGHBOURING_HUB_RADIUS_KM = 55;
 
 /** Consecutive legs joined by layovers. The gap between two journeys is a stay. */
 export interface Journey {
@@ -20,29 +22,51 @@ export function isSameCity(leftCode: string, rightCode: string): boolean {
   if (leftCode === rightCode) return true;
   const left = findAirport(leftCode);
   const right = findAirport(rightCode);
-  if (!left || !right) return false;
-  return left.city === right.city && getDistanceKm(left, right) <= SAME_CITY_RADIUS_KM;
+  if (!left || left.countryCode !== right?.countryCode) return false;
+  if (left.city === right.city) return getDistanceKm(left, right) <= SAME_CITY_RADIUS_KM;
+  return left.isLarge && right.isLarge && getDistanceKm(left, right) <= NEIGHBOURING_HUB_RADIUS_KM;
 }
 
-function continuesJourney({ first, last }: Journey, next: TimedLeg, destAirport?: string): boolean {
-  const isStay = countMinutesBetween(last.arrival, next.departure) > MAX_LAYOVER_MINUTES;
-  const isAtDestination = destAirport !== undefined && isSameCity(last.leg.toAirport, destAirport);
-  const turnsHome = isSameCity(next.leg.toAirport, first.leg.fromAirport);
-  return !isStay && !isAtDestination && !turnsHome;
+function isStay(arriving: TimedLeg, leaving: TimedLeg, destAirport: string): boolean {
+  const isAtDestination =
+    isSameCity(arriving.leg.toAirport, destAirport) && leaving.leg.toAirport !== destAirport;
+  return isAtDestination || getGapMinutes(arriving, leaving) > MAX_LAYOVER_MINUTES;
 }
 
-export function splitJourneys(legs: readonly Leg[], destAirport?: string): Journey[] {
-  const journeys: Journey[] = [];
-  for (const timedLeg of sortLegs(legs)) {
-    const journey = journeys.at(-1);
-    if (journey && continuesJourney(journey, timedLeg, destAirport)) {
-      journey.legs.push(timedLeg);
-      journey.last = timedLeg;
-    } else {
-      journeys.push({ legs: [timedLeg], first: timedLeg, last: timedLeg });
-    }
+/** Legs that return to a city they left turn round at the longest gap in between. */
+function findTurnIndex(legs: readonly TimedLeg[]): number | undefined {
+  for (const [endIndex, { leg }] of legs.entries()) {
+    const startIndex = legs
+      .slice(0, endIndex)
+      .findIndex((earlier) => isSameCity(earlier.leg.fromAirport, leg.toAirport));
+    if (startIndex === -1) continue;
+    const loop = legs.slice(startIndex, endIndex + 1);
+    const gaps = pairConsecutive(loop).map(([arriving, leaving]) =>
+      getGapMinutes(arriving, leaving),
+    );
+    return startIndex + gaps.indexOf(Math.max(...gaps)) + 1;
   }
-  return journeys;
+  return undefined;
+}
+
+function splitAtTurns(legs: TimedLeg[]): Journey[] {
+  const turnIndex = findTurnIndex(legs);
+  if (turnIndex !== undefined)
+    return [legs.slice(0, turnIndex), legs.slice(turnIndex)].flatMap(splitAtTurns);
+  const [first] = legs;
+  const last = legs.at(-1);
+  return first && last ? [{ legs, first, last }] : [];
+}
+
+export function splitJourneys(legs: readonly Leg[], destAirport: string = ''): Journey[] {
+  const groups: TimedLeg[][] = [];
+  for (const timedLeg of sortLegs(legs)) {
+    const group = groups.at(-1) ?? [];
+    const previous = group.at(-1);
+    if (previous && !isStay(previous, timedLeg, destAirport)) group.push(timedLeg);
+    else groups.push([timedLeg]);
+  }
+  return groups.flatMap(splitAtTurns);
 }
 
 export const listJourneys = memoizeByIdentity((trip: Trip): Journey[] =>
@@ -50,7 +74,7 @@ export const listJourneys = memoizeByIdentity((trip: Trip): Journey[] =>
 );
 
 /** The last journey of a return trip, if it ends in the home country and heads towards home. */
-export function findHomeboundJourney(trip: Trip): Journey | undefined {
+export const findHomeboundJourney = memoizeByIdentity((trip: Trip): Journey | undefined => {
   const journey = listJourneys(trip).at(-1);
   if (trip.type === 'oneWay' || !journey) return undefined;
   if (isSameCity(journey.last.leg.toAirport, trip.originAirport)) return journey;
@@ -65,9 +89,11 @@ export function findHomeboundJourney(trip: Trip): Journey | undefined {
   )
     return undefined;
   return getDistanceKm(to, home) < getDistanceKm(from, home) ? journey : undefined;
-}
+});
 
+/** The first journey, unless it is the way home or the start of it. */
 export function findOutboundJourney(trip: Trip): Journey | undefined {
   const [journey] = listJourneys(trip);
-  return journey === findHomeboundJourney(trip) ? undefined : journey;
+  if (!journey || journey === findHomeboundJourney(trip)) return undefined;
+  return isSameCity(journey.first.leg.fromAirport, trip.destAirport) ? undefined : journey;
 }

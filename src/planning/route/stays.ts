@@ -20,7 +20,9 @@ export interface Stay {
 
 function listStaysBetween(trip: Trip, arriving?: Journey, leaving?: Journey): Stay[] {
   const startDate = arriving ? getDatePart(arriving.last.leg.arrLocal) : trip.departDate;
-  const endDate = leaving ? getDatePart(leaving.first.leg.depLocal) : trip.returnDate;
+  const leavingDate = leaving ? getDatePart(leaving.first.leg.depLocal) : trip.returnDate;
+  // The legs can disagree with the trip's dates until the user updates one or the other.
+  const endDate = leavingDate !== undefined && leavingDate < startDate ? startDate : leavingDate;
   const arrivalAirport = arriving?.last.to;
   const departureAirport = leaving?.first.from;
   const isOpenJaw = !isSameCity(arrivalAirport?.iata ?? '', departureAirport?.iata ?? '');

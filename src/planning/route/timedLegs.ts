@@ -40,3 +40,12 @@ export function getGapMinutes(arriving: TimedLeg, leaving: TimedLeg): number {
     toInstant(leaving.leg.depLocal, 'UTC'),
   );
 }
+
+export function pairConsecutive(
+  legs: readonly TimedLeg[],
+): [arriving: TimedLeg, leaving: TimedLeg][] {
+  return legs.flatMap((arriving, index) => {
+    const leaving = legs[index + 1];
+    return leaving ? [[arriving, leaving]] : [];
+  });
+}

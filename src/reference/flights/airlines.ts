@@ -8,10 +8,20 @@ export interface Airline {
   name: string;
 }
 
-const getRecordsByCode = createLazy(() => {
+const listRecords = createLazy((): AirlineRecord[] => {
   const dataset: Dataset<AirlineRecord> = require('./airlines.json');
+  return dataset.records;
+});
+
+function decodeAirline([iata, , name]: AirlineRecord): Airline {
+  return { iata, name };
+}
+
+export const listAirlines = createLazy((): Airline[] => listRecords().map(decodeAirline));
+
+const getRecordsByCode = createLazy(() => {
   const recordsByCode = new Map<string, AirlineRecord>();
-  for (const record of dataset.records) {
+  for (const record of listRecords()) {
     const [iata, icao] = record;
     recordsByCode.set(iata, record);
     if (icao) recordsByCode.set(icao, record);
@@ -22,5 +32,5 @@ const getRecordsByCode = createLazy(() => {
 /** `code` is a two-character IATA or a three-letter ICAO designator, in either letter case. */
 export function findAirline(code: string): Airline | undefined {
   const record = getRecordsByCode().get(code.toUpperCase());
-  return record && { iata: record[0], name: record[2] };
+  return record && decodeAirline(record);
 }

@@ -34,6 +34,8 @@ export interface TransitRule {
   text: string;
   /** With its article: "an airport transit visa". */
   document?: string;
+  /** The nationality that the source addresses. For any other the rule is only an indication. */
+  writtenFor?: string;
   airports?: string[];
   maxHours?: number;
   /** The issuing countries whose permits an exemption lists. */
