@@ -10,6 +10,7 @@ import {
 } from '../../model/dates';
 import { FIRST_BOOKING_GROUP, type Leg } from '../../model/leg';
 import { formatFlightNumber, parseFlightNumber } from '../../planning/flights/flightNumber';
+import { createBookingGroup } from '../../planning/flights/legEdits';
 
 export interface LegFormValues {
   flightNo: string;
@@ -87,12 +88,6 @@ export function changeBookingGroup(
   return isInherited
     ? { bookingGroup, confirmation: getConfirmation(bookingGroup) }
     : { bookingGroup };
-}
-
-function createBookingGroup(usedGroups: readonly string[]): string {
-  let charCode = FIRST_BOOKING_GROUP.charCodeAt(0);
-  while (usedGroups.includes(String.fromCharCode(charCode))) charCode += 1;
-  return String.fromCharCode(charCode);
 }
 
 /** Names each booking of `otherLegs` by its first flight, and adds one for this leg alone. */

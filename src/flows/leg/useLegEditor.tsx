@@ -3,7 +3,13 @@ import { showToast } from '../../components/feedback/feedbackStore';
 import { removeById, upsertById } from '../../model/collections';
 import type { Leg } from '../../model/leg';
 import type { Trip } from '../../model/trip';
+import {
+  applyFlightDates,
+  DATE_MISMATCH_TITLE,
+  findDateChange,
+} from '../../planning/flights/flightDates';
 import { hasCheckedBags } from '../../planning/flights/layovers';
+import { updateLegs, type LegsUpdater } from '../../planning/flights/legEdits';
 import { suggestNextLeg, type Direction } from '../../planning/flights/legSuggestions';
 import { useUpdateTrip } from '../../store/hooks';
 import { LegSheet } from './LegSheet';
@@ -15,16 +21,6 @@ export interface LegEditor {
   editLeg: (leg: Leg) => void;
   /** The open form, or null. Render it once in the screen. */
   legSheet: ReactElement | null;
-}
-
-type LegsUpdater = (legs: Leg[]) => Leg[];
-
-function updateLegs(trip: Trip, optionId: string | undefined, update: LegsUpdater): Trip {
-  if (optionId === undefined) return { ...trip, legs: update(trip.legs) };
-  const options = trip.options.map((option) =>
-    option.id === optionId ? { ...option, legs: update(option.legs) } : option,
-  );
-  return { ...trip, options };
 }
 
 /** Adds, edits and removes the legs of `trip`, or those of its Compare option `optionId`. */
@@ -40,7 +36,15 @@ export function useLegEditor(trip: Trip, optionId?: string): LegEditor {
   }
 
   function saveLeg(leg: Leg): boolean {
-    return applyUpdate((current) => upsertById(current, leg));
+    const isSaved = applyUpdate((current) => upsertById(current, leg));
+    if (isSaved && !optionId && findDateChange({ ...trip, legs: upsertById(legs, leg) })) {
+      showToast({
+        status: 'warn',
+        message: `${DATE_MISMATCH_TITLE}.`,
+        action: { label: 'Update trip', onPress: () => updateTrip(applyFlightDates) },
+      });
+    }
+    return isSaved;
   }
 
   function removeLeg(leg: Leg): void {
