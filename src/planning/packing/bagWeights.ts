@@ -1,6 +1,7 @@
 import { sumBy } from '../../model/collections';
-import { BAGS, type Bag } from '../../model/packing';
-import { memoizePlan } from '../context';
+import type { Bag } from '../../model/packing';
+import type { Trip } from '../../model/trip';
+import { memoizePlan, type PlanContext } from '../context';
 import { getAllowanceG, getEmptyWeightG } from './allowance';
 import { buildPackingList, type PackingEntry } from './packingList';
 import { hasCheckedBag } from './tripFacts';
@@ -26,15 +27,21 @@ export function countPacked(entries: readonly PackingEntry[]): number {
   return sumBy(entries, ({ packed }) => Number(packed));
 }
 
-/** The carry-on, then the checked bag if the trip has one. */
-export const listBagLoads = memoizePlan((trip, context): BagLoad[] =>
-  BAGS.filter((bag) => bag === 'carry' || hasCheckedBag(trip)).map((bag) => {
+export const getBagLoads = memoizePlan((trip, context): Record<Bag, BagLoad> => {
+  function weighBag(bag: Bag): BagLoad {
     const entries = buildPackingList(trip, context).filter((entry) => entry.bag === bag);
     const totalG = getEmptyWeightG(trip, bag) + sumBy(entries, getEntryWeightG);
     const allowanceG = getAllowanceG(trip, bag);
     return { bag, entries, totalG, allowanceG, excessG: totalG - allowanceG };
-  }),
-);
+  }
+  return { carry: weighBag('carry'), checked: weighBag('checked') };
+});
+
+/** The carry-on, then the checked bag if the trip has one. */
+export function listBagLoads(trip: Trip, context: PlanContext): BagLoad[] {
+  const { carry, checked } = getBagLoads(trip, context);
+  return hasCheckedBag(trip) ? [carry, checked] : [carry];
+}
 
 /** An excess under 50 g would be shown as "0 kg over". */
 export function isOverweight({ excessG }: BagLoad): boolean {

@@ -4,7 +4,12 @@ import type { PlanContext } from '../context';
 import { countTripDays } from '../route/tripDates';
 import { getExpectedConditions, type ExpectedConditions } from '../weather/conditions';
 import { findSeenConditions } from '../weather/snapshots';
-import { getTripWeather, type TripWeather } from '../weather/tripWeather';
+import {
+  getTripWeather,
+  planWeatherRequest,
+  type TripWeather,
+  type WeatherRequest,
+} from '../weather/tripWeather';
 import { listCatalogueSuggestions, type Suggestion } from './catalogueSuggestions';
 import { listLaundryDays, type LaundryDay } from './laundry';
 import { listPowerChecks, type PowerCheck } from './power';
@@ -15,6 +20,7 @@ import { listTripSuggestions } from './tripSuggestions';
 export interface PackingPlan {
   luggagePlan: Trip['luggagePlan'];
   weather: TripWeather;
+  weatherRequest: WeatherRequest | undefined;
   conditions: ExpectedConditions;
   suggestions: Map<string, Suggestion>;
   /** What the user saw before the weather was refreshed. Set while a refresh is unread. */
@@ -39,6 +45,7 @@ function createPackingPlan(trip: Trip, context: PlanContext): PackingPlan {
   return {
     luggagePlan: trip.luggagePlan,
     weather,
+    weatherRequest: planWeatherRequest(trip, context.today),
     conditions,
     suggestions: suggestItems(conditions),
     lastSeen: seenConditions && {

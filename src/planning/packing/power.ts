@@ -25,8 +25,6 @@ export interface PowerCheck {
   homeCountryCode: string;
   supply: MainsSupply | undefined;
   homeSupply: MainsSupply | undefined;
-  /** The socket types of `supply` that take at least one plug from home. */
-  usableSockets: PlugType[];
   plugFit: PlugFit;
   voltageMatch: VoltageMatch;
 }
@@ -73,8 +71,11 @@ export const VOLTAGE_ADVICE: Record<VoltageMatch, PowerAdvice | undefined> = {
   unknown: undefined,
 };
 
-function listUsableSockets(home: MainsSupply, away: MainsSupply): PlugType[] {
-  return away.plugTypes.filter((socket) => home.plugTypes.some((plug) => fitsSocket(plug, socket)));
+/** How many of the plug types from home a socket takes. */
+export function getSocketFit(home: MainsSupply, socket: PlugType): 'all' | 'some' | 'none' {
+  const fitCount = home.plugTypes.filter((plug) => fitsSocket(plug, socket)).length;
+  if (fitCount === 0) return 'none';
+  return fitCount === home.plugTypes.length ? 'all' : 'some';
 }
 
 function comparePlugs(home: MainsSupply, away: MainsSupply): PlugFit {
@@ -83,7 +84,9 @@ function comparePlugs(home: MainsSupply, away: MainsSupply): PlugFit {
   );
   if (fittingPlugs.length === 0) return 'none';
   if (fittingPlugs.length < home.plugTypes.length) return 'somePlugs';
-  return listUsableSockets(home, away).length < away.plugTypes.length ? 'someSockets' : 'all';
+  return away.plugTypes.some((socket) => getSocketFit(home, socket) === 'none')
+    ? 'someSockets'
+    : 'all';
 }
 
 function getVoltageClass({ voltages, isVoltageDisputed }: MainsSupply): 'low' | 'high' | 'mixed' {
@@ -104,11 +107,9 @@ function checkPower(homeCountryCode: string, countryCode: string): PowerCheck {
   const homeSupply = findMainsSupply(homeCountryCode);
   const supply = findMainsSupply(countryCode);
   const supplies = { countryCode, homeCountryCode, supply, homeSupply };
-  if (!homeSupply || !supply)
-    return { ...supplies, usableSockets: [], plugFit: 'unknown', voltageMatch: 'unknown' };
+  if (!homeSupply || !supply) return { ...supplies, plugFit: 'unknown', voltageMatch: 'unknown' };
   return {
     ...supplies,
-    usableSockets: listUsableSockets(homeSupply, supply),
     plugFit: comparePlugs(homeSupply, supply),
     voltageMatch: compareVoltages(homeSupply, supply),
   };

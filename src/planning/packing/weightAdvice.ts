@@ -17,6 +17,10 @@ export interface WeightAdvice {
   toReconsider: PackingEntry[];
 }
 
+function isFootwear({ category }: PackingEntry): boolean {
+  return category === 'shoes';
+}
+
 function canLeaveBag({ bag, placement, isLiquid, category }: PackingEntry): boolean {
   if (bag === 'checked') return placement !== 'holdOnly' && !isLiquid;
   const isNeededOnBoard = placement === 'cabinOnly' || placement === 'cabin';
@@ -44,18 +48,18 @@ export function adviseOnWeight(load: BagLoad, otherLoad: BagLoad | undefined): W
 
   const remaining = heaviestFirst.filter((entry) => !advice.toMove.includes(entry));
   const wearable = remaining.filter(({ wear, isWorn }) => wear && !isWorn);
-  const shoes = wearable.find(({ category }) => category === 'shoes');
-  const wornShoes = [...load.entries, ...(otherLoad?.entries ?? [])].find(
-    ({ category, isWorn }) => category === 'shoes' && isWorn,
-  );
+  const shoes = wearable.find(isFootwear);
+  const worn = [...load.entries, ...(otherLoad?.entries ?? [])].filter(({ isWorn }) => isWorn);
+  const wornShoes = worn.find(isFootwear);
   const shoeSavingG = (shoes?.unitWeightG ?? 0) - (wornShoes?.unitWeightG ?? 0);
   if (excessG > 0 && shoes && shoeSavingG > 0) {
     advice.toWear.push(shoes);
     advice.toTakeOff = wornShoes;
     excessG -= shoeSavingG;
   }
-  const layers = wearable.filter(({ category }) => category !== 'shoes');
-  for (const layer of layers.slice(0, MAX_EXTRA_LAYER_COUNT)) {
+  const layers = wearable.filter((entry) => !isFootwear(entry));
+  const extraLayers = worn.filter((entry) => entry.wear === 'optional' && !isFootwear(entry));
+  for (const layer of layers.slice(0, Math.max(0, MAX_EXTRA_LAYER_COUNT - extraLayers.length))) {
     if (excessG <= 0) break;
     advice.toWear.push(layer);
     excessG -= layer.unitWeightG;

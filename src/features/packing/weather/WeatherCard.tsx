@@ -1,0 +1,97 @@
+import { useQuery } from '@tanstack/react-query';
+import { memo, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { FoldingCard } from '../../../components/FoldingCard';
+import { IconButton } from '../../../components/IconButton';
+import { openLink } from '../../../components/openLink';
+import { Text } from '../../../components/Text';
+import { Touchable } from '../../../components/Touchable';
+import type { TripWeather, WeatherRequest } from '../../../planning/weather/tripWeather';
+import { useIsOffline } from '../../../services/connectivity';
+import { useServices } from '../../../services/services';
+import { useAppStore, useSettings, useUnits } from '../../../store/hooks';
+import { ExpectationQuestion } from './ExpectationQuestion';
+import { WeatherChart } from './WeatherChart';
+import { createWeatherQuery } from './weatherQuery';
+import { describeWeatherSources, summarizeWeather } from './weatherText';
+
+interface WeatherCardProps {
+  tripId: string;
+  weather: TripWeather;
+  request: WeatherRequest | undefined;
+}
+
+/** Refreshes the weather when it mounts and on request. */
+export const WeatherCard = memo(function WeatherCard({
+  tripId,
+  weather,
+  request,
+}: WeatherCardProps): ReactElement {
+  const services = useServices();
+  const store = useAppStore();
+  const units = useUnits();
+  const isOffline = useIsOffline();
+  const { fetchWeather } = useSettings();
+  const isAvailable = services.remote !== undefined && request !== undefined;
+  const { isFetching, isError, refetch } = useQuery({
+    ...createWeatherQuery(tripId, request, services, store),
+    enabled: fetchWeather,
+  });
+  const credit = weather.snapshot?.credit;
+
+  function describeRefreshStatus(): string {
+    if (isAvailable && !fetchWeather) return 'Weather updates are off in Settings.';
+    if (!isError || isFetching) return '';
+    return isOffline ? 'You are offline.' : 'The weather could not be updated.';
+  }
+
+  return (
+    <FoldingCard
+      isInitiallyExpanded
+      icon="partly-sunny-outline"
+      title={`Weather in ${weather.city}`}
+      detail={isFetching ? 'Updating…' : summarizeWeather(weather, units)}
+    >
+      <View className="gap-1 pb-1 pt-3">
+        {weather.days.length > 0 ? (
+          <WeatherChart days={weather.days} units={units} />
+        ) : (
+          <ExpectationQuestion tripId={tripId} weather={weather} />
+        )}
+        <View className="flex-row items-center pl-4 pr-1">
+          <View className="flex-1 py-1.5 pr-3">
+            {weather.snapshot?.isSample && (
+              <Text variant="caption" tone="warn">
+                Sample data, not real weather.
+              </Text>
+            )}
+            <Text variant="caption" aria-live="polite">
+              {`${describeRefreshStatus()} ${describeWeatherSources(weather, units)}`.trim()}
+            </Text>
+          </View>
+          {isAvailable && fetchWeather && (
+            <IconButton
+              icon="refresh"
+              color="primary"
+              label="Refresh weather"
+              isDisabled={isFetching}
+              onPress={refetch}
+            />
+          )}
+        </View>
+        {credit && (
+          <Touchable
+            role="link"
+            label={credit.label}
+            onPress={() => openLink(credit.url)}
+            className="-mt-3 justify-center self-start px-4"
+          >
+            <Text variant="caption" tone="primary">
+              {credit.label}
+            </Text>
+          </Touchable>
+        )}
+      </View>
+    </FoldingCard>
+  );
+});
