@@ -73,6 +73,20 @@ function createExpiringWaiverRules(destination: string): EntryRule[] {
   ];
 }
 
+function createGibraltarRules(): EntryRule[] {
+  const verifyNote =
+    'Gibraltar aligned its entry rules with Schengen in July 2026, so this is the Schengen answer.';
+  return [
+    extendUkAdvice('GI', FREE_MOVEMENT_CODES, { category: 'freeMovement', verifyNote }),
+    extendUkAdvice('GI', selectByMatrix('ES', 'visaFree', 90), {
+      category: 'visaFree',
+      maxStayDays: 90,
+      verifyNote,
+    }),
+    extendUkAdvice('GI', selectByMatrix('ES', 'visa'), { category: 'visa', verifyNote }),
+  ];
+}
+
 /** Rules that take precedence over the nationality lists. */
 export function createPriorityRules(lists: NationalityList[]): EntryRule[] {
   const citeList = (listId: string): Citation => citeSource(getList(lists, listId));
@@ -132,6 +146,7 @@ export function createAdviceRules(): EntryRule[] {
   return [
     ...createExpiringWaiverRules('BY'),
     ...createExpiringWaiverRules('MN'),
+    ...createGibraltarRules(),
     createAdviceRule('GB', 'UA', {
       category: 'visaFree',
       maxStayDays: 90,

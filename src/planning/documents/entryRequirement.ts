@@ -25,6 +25,8 @@ export interface EntryRequirement extends EntryTerms {
   lapsedOn?: IsoDate;
   /** The usual terms, when the stay is too long for them. */
   exceededTerms?: EntryTerms;
+  /** Set when a territory takes another country's authorisation: US for Guam. */
+  policyCountry?: string;
 }
 
 interface Circumstances {
@@ -87,6 +89,8 @@ function inferTerritoryRequirement(
   return {
     ...requirement,
     category: hasRightOfEntry(requirement.category) ? 'visaFree' : requirement.category,
+    policyCountry: requirement.scheme ? policyCountry : undefined,
+    condition: requirement.scheme ? requirement.condition : undefined,
     verifyNote: `We hold no rule for your passport in ${getCountryNameInSentence(territory)}, so this is the rule for ${getCountryNameInSentence(policyCountry)}. The territory's own may differ.`,
   };
 }

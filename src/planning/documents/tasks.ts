@@ -1,8 +1,18 @@
-// SCAFFOLD: not implemented yet.
-import type { TaskDraft } from '../../model/task';
-import type { Trip } from '../../model/trip';
-import type { PlanContext } from '../context';
+import { groupBy } from '../../model/collections';
+import { findMostSevere, type Finding } from '../../model/finding';
+import { MILESTONES, type TaskDraft } from '../../model/task';
+import { memoizePlan } from '../context';
+import { planDocuments } from './documentPlan';
 
-export function listDocumentTasks(_trip: Trip, _context: PlanContext): TaskDraft[] {
-  return [];
+/** Earliest first. Findings can share a task id, and the most severe one then words the task. */
+export function collectTasks(findings: readonly Finding[]): TaskDraft[] {
+  return [...groupBy(findings, ({ task }) => task?.id).values()]
+    .flatMap((group) => findMostSevere(group)?.task ?? [])
+    .sort(
+      (left, right) => MILESTONES.indexOf(left.milestone) - MILESTONES.indexOf(right.milestone),
+    );
 }
+
+export const listDocumentTasks = memoizePlan((trip, context): TaskDraft[] =>
+  collectTasks(planDocuments(trip, context).findings),
+);

@@ -1,0 +1,111 @@
+import type { IsoDate } from '../../src/model/dates';
+import { DEFAULT_PREFERENCES } from '../../src/model/preferences';
+import { EMPTY_PROFILE } from '../../src/model/profile';
+import { normalizeText } from '../../src/model/text';
+import { createTrip, type Trip } from '../../src/model/trip';
+import type { BorderPlan } from '../../src/planning/documents/borderPlan';
+import { planDocuments } from '../../src/planning/documents/documentPlan';
+import { findHomeEntry } from '../../src/planning/documents/homeChecks';
+import type { PassportStatus } from '../../src/planning/documents/passportChecks';
+import type { EntryCategory } from '../../src/reference/entry/entryTerms';
+import { findAirport, type Airport } from '../../src/reference/places/airports';
+import { compareField, type CaseSuite, type WorkedCase } from './caseSuite';
+
+interface DocumentCase extends WorkedCase {
+  from: string;
+  to: string;
+  depart: IsoDate;
+  return: IsoDate | null;
+  passports: { nationality: string; issued: IsoDate; expires: IsoDate }[];
+  expect: {
+    passport?: PassportStatus;
+    entry?: EntryCategory;
+    scheme?: string;
+    arrivalCard?: boolean;
+    usePassport?: string;
+  };
+}
+
+function getAirport(iata: string): Airport {
+  const airport = findAirport(iata);
+  if (!airport) throw new Error(`Unknown airport: ${iata}`);
+  return airport;
+}
+
+function createCaseTrip(workedCase: DocumentCase): Trip {
+  const destination = getAirport(workedCase.to);
+  return createTrip(
+    workedCase.id,
+    {
+      name: workedCase.id,
+      type: workedCase.return ? 'return' : 'oneWay',
+      originAirport: getAirport(workedCase.from).iata,
+      destAirport: destination.iata,
+      destCountry: destination.countryCode,
+      departDate: workedCase.depart,
+      returnDate: workedCase.return ?? undefined,
+      passports: workedCase.passports.map(({ nationality, issued, expires }, index) => ({
+        id: nationality,
+        nationality,
+        issueDate: issued,
+        expiryDate: expires,
+        isPrimary: index === 0,
+      })),
+      activities: [],
+      luggagePlan: 'carryOnOnly',
+      allowanceKg: 0,
+      preferences: DEFAULT_PREFERENCES,
+    },
+    0,
+  );
+}
+
+/** A case may name a scheme without its country or punctuation: "ETA" matches "UK ETA". */
+function matchesScheme(expected: string, label: string): boolean {
+  const expectedWords = normalizeText(expected).split(' ');
+  const labelWords = normalizeText(label).split(' ');
+  return (
+    expectedWords.join('') === labelWords.join('') ||
+    expectedWords.every((word) => labelWords.includes(word))
+  );
+}
+
+function getOutcome(trip: Trip, destination: BorderPlan | undefined): DocumentCase['expect'] {
+  if (!destination) {
+    // A domestic trip has no border, so its answer is the user's standing in that country.
+    const home = findHomeEntry(trip);
+    return {
+      passport: 'pass',
+      entry: home?.requirement.category,
+      arrivalCard: false,
+      usePassport: home?.passport.nationality,
+    };
+  }
+  const { passport, passportStatus, crossing, entry } = destination.selected;
+  return {
+    passport: passportStatus,
+    entry: crossing.requirement.category,
+    scheme: entry.label,
+    arrivalCard: destination.arrivalCards.some(({ task }) => task),
+    usePassport: passport.nationality,
+  };
+}
+
+function checkCase(workedCase: DocumentCase): string[] {
+  const trip = createCaseTrip(workedCase);
+  const { borders } = planDocuments(trip, {
+    today: trip.departDate,
+    profile: EMPTY_PROFILE,
+    savedTrips: [],
+  });
+  const expected = workedCase.expect;
+  const actual = getOutcome(trip, borders[0]);
+  if (matchesScheme(expected.scheme ?? '', actual.scheme ?? '')) actual.scheme = expected.scheme;
+  const fields = Object.keys(expected) as (keyof typeof expected)[];
+  return fields.flatMap((field) => compareField(field, expected[field], actual[field]));
+}
+
+export const documentSuites: CaseSuite<DocumentCase>[] = [
+  { fileName: 'passport.json', checkCase },
+  { fileName: 'entry.json', checkCase },
+];

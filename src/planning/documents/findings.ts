@@ -1,0 +1,57 @@
+import type { Finding } from '../../model/finding';
+import type { Trip } from '../../model/trip';
+import { getPassportName } from '../../reference/entry/nationalities';
+import { memoizePlan, type PlanContext } from '../context';
+import type { BorderPlan } from './borderPlan';
+import { listBorders } from './borders';
+import { createCrossing } from './crossing';
+import { mergeFindings, planDocuments } from './documentPlan';
+import { answerEntry } from './entryAnswer';
+import { hasRightOfEntry } from './entryRequirement';
+import { describePassportRule } from './passportChecks';
+import { listPassportSteps } from './passportChoice';
+
+function describePassportSteps({ border, selected }: BorderPlan): Finding {
+  return {
+    id: `documents:passport-steps:${border.area}`,
+    origin: 'guidance',
+    status: 'info',
+    title: `Which passport to show for ${border.nameInSentence}`,
+    reason: listPassportSteps(selected)
+      .map(({ label, value }) => `${label}: ${value}.`)
+      .join(' '),
+  };
+}
+
+/** Everything on the Documents screen except yellow fever, which belongs to the health findings. */
+export const listDocumentFindings = memoizePlan((trip, context): Finding[] => {
+  const { findings, borders } = planDocuments(trip, context);
+  const dualBorders = borders.filter(({ recommendation }) => recommendation);
+  return [...findings, ...dualBorders.map(describePassportSteps)];
+});
+
+/** The checks of the passport in use at each border. */
+export const listPassportFindings = memoizePlan((trip, context): Finding[] =>
+  mergeFindings(
+    planDocuments(trip, context).borders.flatMap(({ selected }) => selected.passportFindings),
+  ),
+);
+
+/** The entry answer and passport rule at each border. Reads nothing from `trip.passports`. */
+export function listRuleFindings(
+  trip: Trip,
+  nationalities: string[],
+  { today }: PlanContext,
+): Finding[] {
+  return listBorders(trip)
+    .flatMap((border) =>
+      nationalities.map((nationality) =>
+        createCrossing({ trip, today, border, nationality }, nationalities),
+      ),
+    )
+    .filter(({ entitledNationality }) => !entitledNationality)
+    .flatMap((crossing) => [
+      answerEntry(crossing).finding,
+      ...(hasRightOfEntry(crossing.requirement.category) ? [] : [describePassportRule(crossing)]),
+    ]);
+}
