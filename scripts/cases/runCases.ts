@@ -2,9 +2,10 @@ import { existsSync } from 'node:fs';
 import path from 'node:path';
 import { readJson } from '../data/files';
 import type { CaseSuite, WorkedCase } from './caseSuite';
+import { connectionSuite } from './connections';
 import { documentSuites } from './documents';
 
-const SUITES: CaseSuite[] = [...documentSuites];
+const SUITES: CaseSuite[] = [...documentSuites, connectionSuite];
 
 export const CASE_FILE_NAMES = SUITES.map(({ fileName }) => fileName);
 

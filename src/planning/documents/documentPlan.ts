@@ -1,11 +1,12 @@
 import { groupBy } from '../../model/collections';
 import { findMostSevere, type Finding } from '../../model/finding';
+import { joinSentences } from '../../model/text';
 import type { Trip } from '../../model/trip';
 import { memoizePlan } from '../context';
 import { isDomesticTrip } from '../route/stays';
 import { planBorder, type BorderPlan } from './borderPlan';
 import { listBorders } from './borders';
-import { createDocumentTask, joinSentences } from './findingParts';
+import { createDocumentTask } from './findingParts';
 import { checkDomesticTrip, checkHomeBorder } from './homeChecks';
 
 export interface DocumentPlan {
@@ -41,10 +42,10 @@ function checkCompanions({
   const task = createDocumentTask('companions', {
     milestone: 'd60',
     title: 'Check the documents of everyone travelling with you',
-    reason: joinSentences(
+    reason: joinSentences([
       'These checks cover one person, and each traveller needs their own documents.',
       hasChildren && 'A child without both parents may also need a consent letter.',
-    ),
+    ]),
     inputs: '',
   });
   const title = 'Each traveller needs their own documents';

@@ -2,7 +2,7 @@ import { formatDate } from '../../model/dateFormat';
 import type { Finding, Link, Status } from '../../model/finding';
 import { isPermitValidOn, type Permit } from '../../model/passport';
 import type { TaskDraft } from '../../model/task';
-import { capitalizeFirst, formatCount } from '../../model/text';
+import { capitalizeFirst, formatCount, joinSentences } from '../../model/text';
 import type { EntryCategory } from '../../reference/entry/entryTerms';
 import { getPassportName } from '../../reference/entry/nationalities';
 import { listPortals, type Portal, type PortalKind } from '../../reference/entry/portals';
@@ -15,7 +15,6 @@ import {
   createDocumentTask,
   createMissingFinding,
   describeTravel,
-  joinSentences,
   type Fact,
 } from './findingParts';
 import { describePermit, findPermit } from './permits';
@@ -77,13 +76,13 @@ function createEntryTask(crossing: Crossing, portal: Portal | undefined): TaskDr
   return createDocumentTask(`apply:${border.area}`, {
     milestone: isQuick ? 'd30' : 'd60',
     title: `Apply for your ${permission}${requirement.scheme ? '' : ` for ${border.nameInSentence}`}`,
-    reason: joinSentences(
+    reason: joinSentences([
       `You cannot board for ${border.nameInSentence} without it.`,
       portal?.timing ??
         (isQuick
           ? 'Applying early leaves time if it is refused.'
           : 'Appointments and processing can take weeks.'),
-    ),
+    ]),
     // An authorisation outlasts a change of dates, and a visa often does not.
     inputs: `${permission}, ${isAuthorisation ? getPassportName(nationality) : describeTravel(crossing)}`,
     url,
@@ -133,14 +132,14 @@ function answerFromRule(crossing: Crossing): AnswerContent {
     label: getEntryLabel(requirement),
     clause,
     status: getEntryStatus(crossing),
-    reason: joinSentences(
+    reason: joinSentences([
       explanation,
       expiredPermit && `Your ${describePermit(expiredPermit)} runs out before you arrive.`,
       requirement.condition,
       portal?.timing,
       findStayCaveat(crossing),
       requirement.verifyNote,
-    ),
+    ]),
     facts: [...listStayFacts(crossing), ...applyFacts],
     link: portal && toLink(portal),
     task,
@@ -165,11 +164,11 @@ function answerFromPermit(crossing: Crossing, permit: Permit): AnswerContent {
     label: permit.kind === 'visa' ? 'Visa held' : 'Resident',
     clause: lastsWholeStay ? `you hold a ${name}` : `your ${name} runs out during your stay`,
     status: lastsWholeStay && !isRestricted ? 'verify' : 'warn',
-    reason: joinSentences(
+    reason: joinSentences([
       'Check that it covers this trip.',
       isRestricted && 'Entry is restricted for your passport.',
       isRestricted && requirement.condition,
-    ),
+    ]),
     facts: [{ label: 'Valid until', value: expiry }],
     task,
     isApplicationNeeded: false,
@@ -210,7 +209,7 @@ export function answerEntry(crossing: Crossing): EntryAnswer {
     ...content,
     id,
     title,
-    reason: joinSentences(border.connectionReason, content.reason),
+    reason: joinSentences([border.connectionReason, content.reason]),
   };
   const finding: Finding = requirement.citation
     ? createRuleFinding(body, requirement.citation, today)

@@ -1,12 +1,11 @@
 import { formatDate } from '../../model/dateFormat';
-import { capitalizeFirst, formatCount } from '../../model/text';
+import { capitalizeFirst, formatCount, joinSentences } from '../../model/text';
 import type { EntryCategory, EntryTerms } from '../../reference/entry/entryTerms';
 import { getPassportName } from '../../reference/entry/nationalities';
 import { listPortals } from '../../reference/entry/portals';
 import { SCHENGEN_AREA } from '../../reference/places/entryAreas';
 import type { Crossing } from './crossing';
 import type { EntryRequirement } from './entryRequirement';
-import { joinSentences } from './findingParts';
 
 const CATEGORY_LABELS: Record<EntryCategory, string> = {
   citizen: 'Citizen',
@@ -105,5 +104,5 @@ export function describeEntry(crossing: Crossing): EntryWording {
   const overstay =
     exceededTerms &&
     `Your stay of ${formatCount(border.stayDays, 'day')} is over the usual limit of ${exceededTerms.maxStayDays}, counting both end days.`;
-  return { clause, explanation: joinSentences(overstay, explanation) };
+  return { clause, explanation: joinSentences([overstay, explanation]) };
 }

@@ -11,10 +11,6 @@ export interface Fact {
   value: string;
 }
 
-export function joinSentences(...sentences: (string | false | undefined)[]): string {
-  return sentences.filter(Boolean).join(' ');
-}
-
 export function createDocumentTask(
   key: string,
   fields: Omit<TaskDraft, 'id' | 'section'>,

@@ -1,7 +1,7 @@
 import { formatDate, formatWeekdayDate } from '../../model/dateFormat';
 import { addDays, type IsoDate } from '../../model/dates';
 import type { Finding } from '../../model/finding';
-import { formatCount } from '../../model/text';
+import { formatCount, joinSentences } from '../../model/text';
 import {
   listArrivalCards,
   type ArrivalCard,
@@ -16,7 +16,7 @@ import { findMilestoneForDate } from '../timeline/milestones';
 import type { Border } from './borders';
 import { isVisitor, type Crossing } from './crossing';
 import { hasRightOfEntry } from './entryRequirement';
-import { createDocumentTask, describeTravel, joinSentences } from './findingParts';
+import { createDocumentTask, describeTravel } from './findingParts';
 
 const HOURS_PER_DAY = 24;
 
@@ -50,11 +50,11 @@ function describeArrivalCard({ trip, border, today }: Crossing, card: ArrivalCar
     milestone: dueDate ? findMilestoneForDate(trip, dueDate) : 'arrival',
     dueDate,
     title: `Complete the ${card.name}`,
-    reason: joinSentences(
+    reason: joinSentences([
       REQUIREMENT_SENTENCES[card.requirement](getCountryNameInSentence(card.country)),
       describeWindow(card, dueDate),
       card.note,
-    ),
+    ]),
     inputs: `arriving on ${formatDate(border.arrivalDate)}`,
     url: card.url,
   });

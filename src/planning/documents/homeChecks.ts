@@ -2,6 +2,7 @@ import { formatDate } from '../../model/dateFormat';
 import type { IsoDate } from '../../model/dates';
 import type { Finding } from '../../model/finding';
 import { isPermitValidOn, type TravellerPassport } from '../../model/passport';
+import { joinSentences } from '../../model/text';
 import type { Trip } from '../../model/trip';
 import { getPassportName } from '../../reference/entry/nationalities';
 import { getCountryNameInSentence } from '../../reference/places/countries';
@@ -16,7 +17,7 @@ import {
   type EntryRequirement,
 } from './entryRequirement';
 import { getEntryLabel } from './entryWording';
-import { createDocumentTask, joinSentences } from './findingParts';
+import { createDocumentTask } from './findingParts';
 import { checkValidForTrip, getLastKnownDate } from './passportChecks';
 import { describePermit, findPermit } from './permits';
 
@@ -62,11 +63,11 @@ export function checkDomesticTrip(trip: Trip): Finding {
     origin: 'guidance',
     status: 'pass',
     title: 'Photo ID is enough for a domestic flight',
-    reason: joinSentences(
+    reason: joinSentences([
       idAdvice,
       isForeigner && 'As a foreign national, take your passport and any visa or residence permit.',
       hasOnlyExpiredPassports && 'Your passport runs out before the trip ends, so take another ID.',
-    ),
+    ]),
     task: createDocumentTask('photo-id', {
       milestone: 'd7',
       title: 'Check that your photo ID is in date',
@@ -94,10 +95,10 @@ export function checkHomeBorder(trip: Trip, today: IsoDate): Finding | undefined
   const isPermitValid = permit && isPermitValidOn(permit, getLastKnownDate(trip));
   const reason = isPermitValid
     ? `Take your ${describePermit(permit)}, and check that it lets you leave and come back.`
-    : joinSentences(
+    : joinSentences([
         permit && `Your ${describePermit(permit)} runs out before you come back.`,
         `Without a visa or residence permit you return as a visitor (${getPassportName(passport.nationality)}: ${getEntryLabel(requirement)}).`,
-      );
+      ]);
   const task = createDocumentTask('re-entry', {
     milestone: 'd30',
     title: `Check that you can come back into ${country}`,

@@ -3,6 +3,7 @@ import { addDays, addMonths, type IsoDate } from '../../model/dates';
 import type { Finding } from '../../model/finding';
 import type { TravellerPassport } from '../../model/passport';
 import type { TaskDraft } from '../../model/task';
+import { joinSentences } from '../../model/text';
 import type { Trip } from '../../model/trip';
 import { getPassportName } from '../../reference/entry/nationalities';
 import { SCHENGEN_AREA } from '../../reference/places/entryAreas';
@@ -10,7 +11,7 @@ import { createRuleFinding } from '../health/ruleFinding';
 import { getTripEndDate, isTripLengthAssumed } from '../route/tripDates';
 import type { Crossing } from './crossing';
 import { hasRightOfEntry } from './entryRequirement';
-import { createDocumentTask, createMissingFinding, joinSentences } from './findingParts';
+import { createDocumentTask, createMissingFinding } from './findingParts';
 import {
   findPassportRule,
   getRequiredExpiry,
@@ -56,7 +57,7 @@ export function checkValidForTrip(trip: Trip, passport: TravellerPassport, note?
     origin: 'entered',
     status,
     title: `Your ${getPassportName(passport.nationality)} ${outcome}`,
-    reason: joinSentences(`Its expiry date is ${formatDate(passport.expiryDate)}.`, note),
+    reason: joinSentences([`Its expiry date is ${formatDate(passport.expiryDate)}.`, note]),
     task: createRenewalTask(passport, status),
   };
 }
@@ -72,11 +73,11 @@ function checkSixMonths(
     id: `documents:six-months:${passport.nationality}`,
     status,
     title: `Your passport has ${status === 'warn' ? 'less than ' : ''}six months to spare`,
-    reason: joinSentences(
+    reason: joinSentences([
       `Six months after your ${trip.returnDate ? 'return' : 'departure'} is ${formatDate(cautionDate)}, and its expiry date is ${formatDate(passport.expiryDate)}.`,
       status === 'warn' &&
         'The six-month rule is a general caution: many countries and airlines apply it.',
-    ),
+    ]),
     task: createRenewalTask(passport, status),
   };
   return rule
@@ -112,10 +113,10 @@ function checkExpiryRule(
     id: `documents:expiry:${border.area}`,
     status,
     title: `Your passport ${outcomes[status]} for ${border.nameInSentence}`,
-    reason: joinSentences(
+    reason: joinSentences([
       rule.text,
       requiredExpiry && `For this trip, have one that lasts until ${formatDate(requiredExpiry)}.`,
-    ),
+    ]),
     task: createRenewalTask(passport, status),
   };
   return createRuleFinding(content, (breaches[0] ?? rule).citation, today);
@@ -139,10 +140,10 @@ function checkIssueRule(
     id: `documents:ten-years:${border.area}`,
     status,
     title: `Your passport ${outcomes[status]} the ten-year rule for ${border.nameInSentence}`,
-    reason: joinSentences(
+    reason: joinSentences([
       `It must be less than ten years old on the day you arrive, whatever its expiry date. Its tenth anniversary is ${formatDate(anniversary)}.`,
       isTooOld && status === 'warn' && 'Not all of our sources state this rule.',
-    ),
+    ]),
     task: createRenewalTask(passport, status),
   };
   return createRuleFinding(content, statements[0].citation, today);

@@ -2,7 +2,7 @@ import { groupBy } from '../../model/collections';
 import { formatDate } from '../../model/dateFormat';
 import { addDays, addMonths, type IsoDate } from '../../model/dates';
 import type { Citation } from '../../model/finding';
-import { compareStrings, formatCount, formatList } from '../../model/text';
+import { compareStrings, formatCount, formatList, joinSentences } from '../../model/text';
 import {
   getAudience,
   listEntryAdvice,
@@ -13,7 +13,6 @@ import { findEntryNotice } from '../../reference/entry/entryNotices';
 import { getNationalityName } from '../../reference/entry/nationalities';
 import { citeAdvicePage } from '../../reference/health/advicePage';
 import type { Border } from './borders';
-import { joinSentences } from './findingParts';
 
 export const MAX_PASSPORT_AGE_YEARS = 10;
 const SCHENGEN_VALIDITY: PassportValidity = ['exit', 3, 'month'];
@@ -56,11 +55,11 @@ function describeAdvice(statements: AdviceStatement[], nationality: string): str
   const periods = groups.map(([period, group]) =>
     groups.length > 1 ? `${period} by ${formatAudiences(group)} advice` : period,
   );
-  return joinSentences(
+  return joinSentences([
     `A passport must be valid for ${periods.join(', or ')}.`,
     !statements.some(({ audience }) => audience === nationality) &&
       `That is the rule for ${formatAudiences(statements)} passports, and yours may differ.`,
-  );
+  ]);
 }
 
 export function findPassportRule(
@@ -87,7 +86,7 @@ export function findPassportRule(
       issuedWithinYears: MAX_PASSPORT_AGE_YEARS,
       citation,
     };
-    return { statements: [statement], citation, text: joinSentences(text, pagesText) };
+    return { statements: [statement], citation, text: joinSentences([text, pagesText]) };
   }
 
   const notice = findEntryNotice('passportValidity', countryCode, nationality);
@@ -101,6 +100,6 @@ export function findPassportRule(
     validity ? { ...record, validity } : [],
   );
   if (!statements[0]) return undefined;
-  const text = joinSentences(describeAdvice(statements, nationality), pagesText);
+  const text = joinSentences([describeAdvice(statements, nationality), pagesText]);
   return { statements, citation: statements[0].citation, text };
 }

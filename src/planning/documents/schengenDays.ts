@@ -1,14 +1,14 @@
 import { formatDate } from '../../model/dateFormat';
 import { addDays, countDaysBetween, type IsoDate } from '../../model/dates';
 import type { Finding, Status } from '../../model/finding';
-import { formatCount } from '../../model/text';
+import { formatCount, joinSentences } from '../../model/text';
 import type { Trip } from '../../model/trip';
 import { findEntryNotice } from '../../reference/entry/entryNotices';
 import { createRuleFinding } from '../health/ruleFinding';
 import { listBorders, type Visit } from './borders';
 import { isVisitor, type Crossing } from './crossing';
 import { getEntryRequirement, hasRightOfEntry } from './entryRequirement';
-import { createDocumentTask, describeTravel, joinSentences } from './findingParts';
+import { createDocumentTask, describeTravel } from './findingParts';
 
 export const SCHENGEN_ALLOWANCE_DAYS = 90;
 const WINDOW_DAYS = 180;
@@ -104,7 +104,7 @@ export function findSchengenDays(
     title: firstOverstayDate
       ? `You go over your 90 Schengen days on ${formatDate(firstOverstayDate)}`
       : `You use ${peakDays} of your 90 Schengen days`,
-    reason: joinSentences(
+    reason: joinSentences([
       notice.text,
       otherTripDays > 0 &&
         `This includes ${formatCount(otherTripDays, 'day')} from your other saved trips.`,
@@ -112,7 +112,7 @@ export function findSchengenDays(
         !trip.plannedDays &&
         'This trip has no end date, so we counted only up to your last flight.',
       'Stays not recorded here also count.',
-    ),
+    ]),
     task: status === 'info' ? undefined : task,
   };
   return { ...count, finding: createRuleFinding(content, notice.citation, today) };
