@@ -12,10 +12,14 @@ export async function pickFile(): Promise<PickedFile | undefined> {
   const [asset] = (await getDocumentAsync()).assets ?? [];
   if (!asset) return undefined;
   const cachedCopy = new File(asset.uri);
+  const discard = (): void => {
+    if (cachedCopy.exists) cachedCopy.delete();
+  };
   return {
     name: asset.name,
     byteCount: cachedCopy.size,
-    readBytes: () => cachedCopy.bytes().finally(() => cachedCopy.delete()),
+    readBytes: () => cachedCopy.bytes().finally(discard),
+    discard,
   };
 }
 

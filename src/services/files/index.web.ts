@@ -10,6 +10,8 @@ export async function pickFile(): Promise<PickedFile | undefined> {
     name: file.name,
     byteCount: file.size,
     readBytes: async () => new Uint8Array(await file.arrayBuffer()),
+    // A browser makes no copy.
+    discard: () => undefined,
   };
 }
 

@@ -73,7 +73,7 @@ function isConsistentTrip({ id, type, departDate, returnDate, bookings }: Trip):
 export async function readBackup({
   byteCount,
   readBytes,
-}: Omit<PickedFile, 'name'>): Promise<Backup> {
+}: Pick<PickedFile, 'byteCount' | 'readBytes'>): Promise<Backup> {
   if (byteCount > MAX_BACKUP_BYTES) {
     throw new BackupError(
       `This file is larger than ${MAX_BACKUP_MEGABYTES} MB, the most that a Runup backup can be.`,

@@ -27,7 +27,7 @@ export function RestoreRow(): ReactElement {
     const file = await pickFile();
     if (!file) return;
     setStep({ name: 'reading' });
-    setStep({ name: 'review', backup: await readBackup(file) });
+    setStep({ name: 'review', backup: await readBackup(file).finally(file.discard) });
   }
 
   return (
