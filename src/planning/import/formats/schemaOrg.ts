@@ -1,0 +1,129 @@
+import { joinDateTime } from '../../../model/dates';
+import {
+  buildFlightNo,
+  cleanAirportCode,
+  cleanReference,
+  cleanTerminal,
+  cleanText,
+} from '../fieldValues';
+import { parseTimestamp, readSchedule, type DateAndTime } from '../flightTimes';
+import type {
+  FlightReservation,
+  LodgingReservation,
+  ReadContext,
+  Reservation,
+} from '../reservation';
+import { readSingleFlight } from '../text/readFlights';
+import { tokenize } from '../text/tokenize';
+import { filterTokens } from '../text/tokens';
+import { getObject, getString, isJsonObject, listObjects, type JsonObject } from './json';
+
+/** As ISO 8601. Some senders write a timestamp in their local spelling instead. */
+function readTimestamp(value: unknown, context: ReadContext): string | undefined {
+  const text = getString(value);
+  if (!text || parseTimestamp(text).date) return text;
+  const tokens = tokenize(text, context)[0]?.tokens ?? [];
+  const [date] = filterTokens(tokens, 'date');
+  const time = filterTokens(tokens, 'time').find(({ role }) => !role);
+  return date?.value && (time ? joinDateTime(date.value, time.value) : date.value);
+}
+
+function readAirport(value: unknown, context: ReadContext): string | undefined {
+  const airport = getObject(value);
+  const name = getString(airport.name ?? value) ?? '';
+  return (
+    cleanAirportCode(getString(airport.iatacode)) ??
+    readSingleFlight(tokenize(`From: ${name}`, context), context).fromAirport
+  );
+}
+
+function readFlight(flight: JsonObject, context: ReadContext): FlightReservation {
+  const departureText = readTimestamp(flight.departuretime ?? flight.departureday, context);
+  const statedDate = parseTimestamp(departureText).date;
+  const flightContext = { ...context, referenceDate: statedDate ?? context.referenceDate };
+  const fromAirport = readAirport(flight.departureairport, flightContext);
+  const toAirport = readAirport(flight.arrivalairport, flightContext);
+  const airline = getObject(flight.airline ?? flight.provider ?? flight.carrier);
+  return {
+    type: 'flight',
+    flightNo: buildFlightNo(getString(airline.iatacode), getString(flight.flightnumber)),
+    fromAirport,
+    toAirport,
+    ...readSchedule(fromAirport, toAirport, {
+      departure: departureText,
+      arrival: readTimestamp(flight.arrivaltime, context),
+      boarding: readTimestamp(flight.boardingtime, context),
+    }),
+    depTerminal: cleanTerminal(getString(flight.departureterminal)),
+    arrTerminal: cleanTerminal(getString(flight.arrivalterminal)),
+  };
+}
+
+function readAddress(value: unknown): string | undefined {
+  const address = getObject(value);
+  const [street, town, region, postcode, country] = [
+    address.streetaddress,
+    address.addresslocality,
+    address.addressregion,
+    address.postalcode,
+    getObject(address.addresscountry).name ?? address.addresscountry,
+  ].map((part) => getString(part) ?? '');
+  const townLines = region ? `${town}\n${region} ${postcode}` : `${postcode} ${town}`;
+  return cleanText(getString(value) ?? `${street}\n${townLines}\n${country}`);
+}
+
+/** Keeps the written clock time, since a hotel states no zone. Midnight stands for "no time". */
+function readHotelTime(value: unknown, context: ReadContext): DateAndTime {
+  const { date, time } = parseTimestamp(readTimestamp(value, context));
+  return { date, time: time === '00:00' ? undefined : time };
+}
+
+function readLodging(reservation: JsonObject, context: ReadContext): LodgingReservation {
+  const property = getObject(reservation.reservationfor);
+  const checkIn = readHotelTime(reservation.checkintime ?? reservation.checkindate, context);
+  const checkOut = readHotelTime(reservation.checkouttime ?? reservation.checkoutdate, context);
+  return {
+    type: 'lodging',
+    title: cleanText(getString(property.name)),
+    checkInDate: checkIn.date,
+    checkInTime: checkIn.time,
+    checkOutDate: checkOut.date,
+    checkOutTime: checkOut.time,
+    address: readAddress(property.address),
+    phone: cleanText(getString(property.telephone)),
+  };
+}
+
+/** Undefined for a node that is not a reservation. */
+function readNode(node: JsonObject, context: ReadContext): Reservation[] | undefined {
+  switch (getString(node['@type'])?.split(/[/:]/).at(-1)?.toLowerCase()) {
+    case 'flightreservation':
+      return listObjects(node.reservationfor).map((flight) => readFlight(flight, context));
+    case 'flight':
+      return [readFlight(node, context)];
+    case 'lodgingreservation':
+      return [readLodging(node, context)];
+    default:
+      return undefined;
+  }
+}
+
+/** Finds schema.org reservations at any depth of `root`, which `parseJson` or microdata gave. */
+export function readSchemaOrg(root: unknown, context: ReadContext): Reservation[] {
+  const reservations: Reservation[] = [];
+  // A queue, because recursion would overflow the stack on deeply nested input.
+  const queue = [root];
+  for (const node of queue) {
+    if (Array.isArray(node)) node.forEach((item) => queue.push(item));
+    if (!isJsonObject(node)) continue;
+    const found = readNode(node, context);
+    const confirmation = cleanReference(getString(node.reservationnumber ?? node.reservationid));
+    const isCancelled = /cancell?ed$/i.test(getString(node.reservationstatus) ?? '') || undefined;
+    found?.forEach((item) => reservations.push({ ...item, confirmation, isCancelled }));
+    // An unclosed tag nests one reservation inside another.
+    for (const [key, child] of Object.entries(node)) {
+      if (!found || key !== 'reservationfor') queue.push(child);
+    }
+  }
+  return reservations;
+}

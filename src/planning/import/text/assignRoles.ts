@@ -1,0 +1,156 @@
+import { CELL_SEPARATOR } from './lines';
+import { filterTokens, type Line, type Role, type Token, type TokenOf } from './tokens';
+import { MAIL_DATE_HEADER, MAIL_SUBJECT_HEADER, REPLY_VERB } from './vocabulary';
+
+type Label = TokenOf<'label'>;
+
+export const SENTENCE_END = /(?<!\b[a-z]{1,3})[.!?;] /;
+const DATE_HEADER = new RegExp(`^${MAIL_DATE_HEADER} ?:`);
+const OTHER_HEADER = new RegExp(`^(?:${MAIL_SUBJECT_HEADER} ?:|[a-z]{1,4} ?:.*@)`);
+const REPLY_HEADER = new RegExp(`\\b${REPLY_VERB}\\b.*:$`);
+/** How many lines without values may separate labels from the values below them. */
+const MAX_LABEL_DISTANCE = 6;
+
+export function isScheduleRole(role: Role | undefined): boolean {
+  return role === 'departure' || role === 'arrival';
+}
+
+/** True for the line of a forwarded or quoted mail that says when it was sent. */
+function isMailDateLine(lines: Line[], { index, folded }: Line): boolean {
+  if (!DATE_HEADER.test(folded)) return REPLY_HEADER.test(folded);
+  return [lines[index - 1], lines[index + 1]].some((line) => OTHER_HEADER.test(line?.folded ?? ''));
+}
+
+function applyRole(token: Token, role: Role | undefined): void {
+  const isTemporal = token.kind === 'date' || token.kind === 'time';
+  if (role === 'duration' ? token.kind === 'time' : isTemporal || isScheduleRole(role))
+    token.role ??= role;
+}
+
+/** Handles lines such as "14:25 Boarding  15:05 Departure". Returns false for any other line. */
+function applyTrailingLabels({ tokens, masked }: Line): boolean {
+  const pairs = tokens.flatMap((time, index) =>
+    time.kind === 'time' ? [{ time, label: tokens[index + 1] }] : [],
+  );
+  const isTrailing =
+    pairs.length === filterTokens(tokens, 'label').length &&
+    pairs.every(
+      ({ time, label }) =>
+        label?.kind === 'label' && /^[ (]*$/.test(masked.slice(time.end, label.start)),
+    );
+  if (isTrailing) pairs.forEach(({ time, label }) => applyRole(time, label?.role));
+  return isTrailing;
+}
+
+/** A label covers the values after it, up to the next label or the end of the sentence. */
+function applyLeadingLabels({ tokens, masked }: Line): void {
+  let label: Label | undefined;
+  let coveredKinds: Token['kind'][] = [];
+  for (const token of tokens) {
+    const gap = masked.slice(label?.end, token.start);
+    if (SENTENCE_END.test(gap) || (label?.role === 'duration' && /[\dT]/.test(gap)))
+      label = undefined;
+    // In "Check in for flight BA5 on 10 June" the date is the flight's.
+    if (label?.role === 'checkIn' && token.kind === 'date' && gap.includes('F')) continue;
+    if (token.kind === 'label') {
+      // "Original departure" is as unrelated as "original" alone.
+      if (label?.role !== 'unrelated' || gap !== ' ') label = token;
+      coveredKinds = [];
+    } else {
+      // "Departure: LHR 10:00 - JFK 13:00" labels only the first airport and the first time.
+      const coversOneValue = isScheduleRole(label?.role);
+      if (!coversOneValue || !coveredKinds.includes(token.kind)) applyRole(token, label?.role);
+      coveredKinds.push(token.kind);
+    }
+  }
+}
+
+/** The roles of a line that holds only labels: a table header, or a label above its value. */
+function listHeaderRoles({ tokens, masked }: Line): Role[] {
+  const labels = filterTokens(tokens, 'label');
+  if (labels.length < tokens.length || /\d/.test(masked)) return [];
+  let cellEnd = 0;
+  return masked.split(CELL_SEPARATOR).flatMap((cell) => {
+    cellEnd += cell.length + CELL_SEPARATOR.length;
+    const isLabelCell = cell.includes('L') && cell.split(' ').length <= 3;
+    return (isLabelCell && labels.findLast(({ end }) => end < cellEnd)?.role) || [];
+  });
+}
+
+/** The labels that end a line of values: a wrapped sentence, or column headers beside a date. */
+function listOpenRoles({ tokens, masked }: Line): Role[] {
+  if (!/L(?:[a-z ]{0,20}(?: at| on|:))?$/.test(masked)) return [];
+  const labels = tokens.slice(tokens.findLastIndex(({ kind }) => kind !== 'label') + 1);
+  const areColumns = masked.includes(CELL_SEPARATOR, labels[0]?.start);
+  return filterTokens(areColumns ? labels : labels.slice(-1), 'label').map(({ role }) => role);
+}
+
+/** Labels that wait for the values on later lines. */
+interface Header {
+  roles: Role[];
+  lineIndex: number;
+  /** How many values of each kind have taken a role. */
+  usedCounts: Partial<Record<Token['kind'], number>>;
+}
+
+function applyHeader(header: Header, line: Line): void {
+  const { roles, usedCounts } = header;
+  const distance = line.index - header.lineIndex;
+  const times = filterTokens(line.tokens, 'time');
+  if (roles.length > 1 && times.length === roles.length)
+    times.forEach((time, index) => applyRole(time, roles[index]));
+  if (distance > MAX_LABEL_DISTANCE) return;
+
+  // A heading such as "Payment" or "Layover" says nothing about a flight that follows it.
+  const isHeading =
+    roles.length === 1 && ['unrelated', 'duration', 'issued'].includes(roles[0] ?? '');
+  if (isHeading && (distance > 1 || /[AF]/.test(line.masked))) return;
+
+  for (const token of line.tokens) {
+    const usedCount = usedCounts[token.kind] ?? 0;
+    // Columns of a flight table are in the order of departure and arrival, and need no role.
+    const needsRole =
+      token.kind === 'time' || (roles.length === 1 ? distance === 1 : isStayHeader(roles));
+    if (needsRole) applyRole(token, roles[0] === 'stay' ? 'stay' : roles[usedCount]);
+    usedCounts[token.kind] = usedCount + 1;
+  }
+}
+
+function isStayHeader(roles: Role[]): boolean {
+  return roles.includes('checkOut') || roles[0] === 'arrival';
+}
+
+/** Sets `role` on each value from the label that introduces it. */
+export function assignRoles(lines: Line[]): void {
+  let header: Header | undefined;
+  for (const line of lines) {
+    const roles = listHeaderRoles(line);
+    if (roles.length > 0) {
+      const continuesHeader =
+        header !== undefined &&
+        line.index - header.lineIndex <= MAX_LABEL_DISTANCE &&
+        lines
+          .slice(header.lineIndex + 1, line.index)
+          .every(({ masked }) => !/[\dA-Z]/.test(masked));
+      const earlierRoles = continuesHeader ? (header?.roles ?? []) : [];
+      header = {
+        roles: [...earlierRoles.slice(-MAX_LABEL_DISTANCE), ...roles],
+        lineIndex: line.index,
+        usedCounts: {},
+      };
+    } else if (line.tokens.length > 0 && isMailDateLine(lines, line)) {
+      line.tokens.forEach((token) => applyRole(token, 'issued'));
+    } else if (line.masked.includes('L')) {
+      if (!applyTrailingLabels(line)) applyLeadingLabels(line);
+      const labelIndex = line.tokens.findIndex(({ kind }) => kind === 'label');
+      if (header) applyHeader(header, { ...line, tokens: line.tokens.slice(0, labelIndex) });
+      const openRoles = listOpenRoles(line);
+      header =
+        openRoles.length > 0
+          ? { roles: openRoles, lineIndex: line.index, usedCounts: {} }
+          : undefined;
+    } else if (header) {
+      applyHeader(header, line);
+    }
+  }
+}

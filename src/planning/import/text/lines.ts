@@ -1,0 +1,51 @@
+import { normalizeText } from '../../../model/text';
+import type { Line } from './tokens';
+
+/** A longer line is wrapped, which bounds the work for one line. */
+const LINE_CHUNK = /.{1,600}(?: |$)|.{600}/g;
+const INVISIBLE_CHARACTERS = /[\u00ad\u034f\u200b-\u200f\u202a-\u202e\u2060\ufe0f\ufeff]/g;
+const LINKS = /<?(?:https?:\/\/|mailto:)[^\s>]*>?/gi;
+
+/** Table cells end up separated by this, however the source separates them. */
+export const CELL_SEPARATOR = '  ';
+
+const foldedCharacters = new Map<string, string>();
+
+/** Maps a character to exactly one character, so that folding keeps offsets. */
+function foldCharacter(character: string): string {
+  if (/[\u2010-\u2015\u2212]/.test(character)) return '-';
+  if (/[\u00bb\u203a\u2192\u21d2\u25b6\u25ba\u2708\u2794-\u27be\u27f6]/.test(character)) return '>';
+  if (character === '\u2019') return "'";
+  if (character > '\u1eff') return character;
+  const folded = foldedCharacters.get(character) ?? (normalizeText(character).charAt(0) || ' ');
+  foldedCharacters.set(character, folded);
+  return folded;
+}
+
+export function foldText(text: string): string {
+  return text.replace(/[\u0080-\uffff]/g, foldCharacter).toLowerCase();
+}
+
+/** Unifies line ends, and removes the ">" quoting of a forwarded mail. */
+export function removeQuoting(text: string): string {
+  return text.replace(/\r\n?|[\u0085\u2028\u2029]/g, '\n').replace(/^ {0,3}(?:> ?){1,20}/gm, '');
+}
+
+/** The non-empty lines of `text`, without links, emphasis marks or invisible characters. */
+export function splitLines(text: string): Line[] {
+  const cleanText = removeQuoting(text)
+    .normalize('NFKC')
+    .replace(INVISIBLE_CHARACTERS, '')
+    .replace(LINKS, ' ')
+    .replace(/\*/g, ' ')
+    .replace(/[ \t|•·]{2,}|[\t|•·]/g, CELL_SEPARATOR);
+  return cleanText
+    .split('\n')
+    .flatMap((line) => line.match(LINE_CHUNK) ?? [])
+    .map((line) => line.trim())
+    .filter((line) => /[^-=_ ]/.test(line))
+    .map((original, index) => {
+      const folded = foldText(original);
+      return { index, original, folded, masked: folded, tokens: [] };
+    });
+}
