@@ -1,5 +1,6 @@
-import { lazy, number, object, string, type ObjectShape, type StringSchema } from 'yup';
-import { countDaysInclusive, isIsoDate } from '../../model/dates';
+import { lazy, number, object, string, type ObjectShape } from 'yup';
+import { createDateRule } from '../../components/fields/dateRule';
+import { countDaysInclusive } from '../../model/dates';
 import { LIMITS } from '../../model/limits';
 import {
   isDomesticRoute,
@@ -11,22 +12,7 @@ import {
 /** Formik hands empty strings to the schema as undefined. */
 type Values = Partial<TripFormValues>;
 
-/** The range of the bundled time-zone table. */
-const TRIP_YEARS = { min: '2015', max: '2037' };
-const PASSPORT_YEARS = { min: '1970', max: '2099' };
-
-function createDateRule(
-  requiredMessage: string,
-  years: { min: string; max: string },
-): StringSchema<string> {
-  return string()
-    .required(requiredMessage)
-    .test(
-      'year-range',
-      `Use a year from ${years.min} to ${years.max}.`,
-      (date) => !date || (isIsoDate(date) && date >= years.min && date <= `${years.max}-12-31`),
-    );
-}
+const PASSPORT_YEARS = { min: 1970, max: 2099 };
 
 function createPassportRules(slot: PassportSlot, values: Values): ObjectShape {
   const issueDate = values[`${slot}IssueDate`];
@@ -40,12 +26,14 @@ function createPassportRules(slot: PassportSlot, values: Values): ObjectShape {
         'Choose a different country from your first passport.',
         (code) => slot === 'first' || !code || code !== values.firstNationality,
       ),
-    [`${slot}IssueDate`]: createDateRule('Enter the date of issue.', PASSPORT_YEARS),
-    [`${slot}ExpiryDate`]: createDateRule('Enter the date of expiry.', PASSPORT_YEARS).test(
-      'after-issue',
-      'The expiry must be after the date of issue.',
-      (date) => !date || !issueDate || date > issueDate,
-    ),
+    [`${slot}IssueDate`]: createDateRule(PASSPORT_YEARS).required('Enter the date of issue.'),
+    [`${slot}ExpiryDate`]: createDateRule(PASSPORT_YEARS)
+      .required('Enter the date of expiry.')
+      .test(
+        'after-issue',
+        'The expiry must be after the date of issue.',
+        (date) => !date || !issueDate || date > issueDate,
+      ),
   };
 }
 
@@ -61,7 +49,8 @@ function createLengthRules({ type, departDate }: Values): ObjectShape {
     };
   }
   return {
-    returnDate: createDateRule('Choose the day you fly home.', TRIP_YEARS)
+    returnDate: createDateRule()
+      .required('Choose the day you fly home.')
       .test(
         'order',
         'The return cannot be before the departure.',
@@ -86,7 +75,7 @@ export const tripFormSchema = lazy((values: Values) =>
         'Choose a different airport from the one you leave.',
         (code) => !code || code !== values.originAirport,
       ),
-    departDate: createDateRule('Choose the day you fly.', TRIP_YEARS),
+    departDate: createDateRule().required('Choose the day you fly.'),
     ...createLengthRules(values),
     ...createPassportRules('first', values),
     ...createPassportRules('second', values),

@@ -7,6 +7,8 @@ import { useForm } from '../../../components/fields/useForm';
 import { Screen } from '../../../components/layout/Screen';
 import { SectionHeading } from '../../../components/SectionHeading';
 import { createTrip, type Trip, type TripDetails } from '../../../model/trip';
+import { applyImport, outlineTrip } from '../../../planning/import/applyImport';
+import type { TripEntries } from '../../../planning/import/reviewItems';
 import { createId } from '../../../services/ids';
 import { useServices } from '../../../services/services';
 import { useAppStore, useTrips } from '../../../store/hooks';
@@ -20,6 +22,7 @@ import {
   type TripFormValues,
 } from '../tripFormValues';
 import { ActivitiesCard } from './ActivitiesCard';
+import { ImportCard } from './ImportCard';
 import { LuggageCard } from './LuggageCard';
 import { PassportFields } from './PassportFields';
 import { PreferencesCard } from './PreferencesCard';
@@ -37,6 +40,7 @@ export function TripForm({ editedTrip, copiedTrip }: TripFormProps): ReactElemen
   const savedTrips = useTrips();
   const [tripId] = useState(() => editedTrip?.id ?? createId());
   const [isSaved, setIsSaved] = useState(false);
+  const [importedEntries, setImportedEntries] = useState<TripEntries>();
   const isEditing = editedTrip !== undefined;
 
   const [initialValues] = useState((): TripFormValues => {
@@ -48,7 +52,8 @@ export function TripForm({ editedTrip, copiedTrip }: TripFormProps): ReactElemen
 
   function saveDetails(details: TripDetails): boolean {
     if (isEditing) return store.updateTrip(tripId, (trip) => ({ ...trip, ...details }));
-    const trip = createTrip(tripId, details, clock.now());
+    const emptyTrip = createTrip(tripId, details, clock.now());
+    const trip = importedEntries ? applyImport(emptyTrip, importedEntries) : emptyTrip;
     return store.putTrip(copiedTrip ? copyReusableEntries(copiedTrip, trip) : trip);
   }
 
@@ -58,7 +63,13 @@ export function TripForm({ editedTrip, copiedTrip }: TripFormProps): ReactElemen
     onSubmit: (values) => setIsSaved(saveDetails(toTripDetails(values))),
   });
 
-  usePreventRemove(form.isDirty && !isSaved, async ({ data }) => {
+  function changeImportedEntries(entries: TripEntries | undefined): void {
+    setImportedEntries(entries);
+    if (entries) form.setValues(outlineTrip(entries));
+  }
+
+  const hasChanges = form.isDirty || importedEntries !== undefined;
+  usePreventRemove(hasChanges && !isSaved, async ({ data }) => {
     if (await confirmDiscard()) navigation.dispatch(data.action);
   });
 
@@ -74,6 +85,13 @@ export function TripForm({ editedTrip, copiedTrip }: TripFormProps): ReactElemen
       title={isEditing ? 'Edit trip' : 'New trip'}
       footer={<Button isLarge label="Save trip" onPress={form.submit} />}
     >
+      {!isEditing && (
+        <ImportCard
+          entries={importedEntries}
+          buildDraftTrip={() => createTrip(tripId, toTripDetails(form.values), clock.now())}
+          onChange={changeImportedEntries}
+        />
+      )}
       <RouteFields form={form} />
       <PassportFields form={form} />
       <SectionHeading
