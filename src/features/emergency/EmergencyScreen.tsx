@@ -1,9 +1,75 @@
-// SCAFFOLD: not implemented yet.
-import type { ReactElement } from 'react';
+import {
+  Children,
+  useDeferredValue,
+  useState,
+  type PropsWithChildren,
+  type ReactElement,
+} from 'react';
+import { RadioChips } from '../../components/Chips';
+import { ErrorBoundary } from '../../components/ErrorBoundary';
 import { Screen } from '../../components/layout/Screen';
+import { Notice } from '../../components/Notice';
 import { SECTION_TITLES } from '../../model/section';
+import { getLocalNumbers } from '../../planning/emergency/localNumbers';
+import { listEmergencyLocations } from '../../planning/emergency/locations';
+import { getCountryName } from '../../reference/places/countries';
 import type { TripScreenProps } from '../../routes';
+import { usePlanContext } from '../../store/planContext';
+import { EmbassySection } from './components/EmbassySection';
+import { HotlinesSection } from './components/HotlinesSection';
+import { LocalNumbersSection } from './components/LocalNumbersSection';
+import { MedicalCardSection } from './components/MedicalCardSection';
+import { PlaybooksSection } from './components/PlaybooksSection';
+
+function renderFailure(retry: () => void): ReactElement {
+  return (
+    <Notice
+      status="fail"
+      title="This part could not open"
+      action={{ label: 'Try again', onPress: retry }}
+    />
+  );
+}
+
+/** Renders after the first frame and contains failures, so nothing holds up the call buttons. */
+function DeferredSections({ children }: PropsWithChildren): ReactElement | null {
+  const isAfterFirstFrame = useDeferredValue(true, false);
+  if (!isAfterFirstFrame) return null;
+  return (
+    <>
+      {Children.map(children, (section) => (
+        <ErrorBoundary renderFallback={renderFailure}>{section}</ErrorBoundary>
+      ))}
+    </>
+  );
+}
 
 export function EmergencyScreen({ trip }: TripScreenProps): ReactElement {
-  return <Screen title={SECTION_TITLES.Emergency} overline={trip.name} />;
+  const context = usePlanContext();
+  const [selectedCountry, setSelectedCountry] = useState<string>();
+  const locations = listEmergencyLocations(trip, context);
+  const location =
+    locations.find(({ countryCode }) => countryCode === selectedCountry) ?? locations[0];
+  return (
+    <Screen title={SECTION_TITLES.Emergency} overline={trip.name}>
+      {locations.length > 1 && (
+        <RadioChips
+          label="Country"
+          choices={locations.map(({ countryCode }) => ({
+            value: countryCode,
+            label: getCountryName(countryCode),
+          }))}
+          value={location.countryCode}
+          onChange={setSelectedCountry}
+        />
+      )}
+      <LocalNumbersSection numbers={getLocalNumbers(location.countryCode, context.today)} />
+      <DeferredSections>
+        <HotlinesSection trip={trip} />
+        <EmbassySection trip={trip} location={location} />
+        <MedicalCardSection trip={trip} />
+        <PlaybooksSection trip={trip} location={location} />
+      </DeferredSections>
+    </Screen>
+  );
 }

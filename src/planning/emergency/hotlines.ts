@@ -1,4 +1,3 @@
-import { removeDuplicates } from '../../model/collections';
 import type { Contact } from '../../model/emergency';
 import { normalizeText } from '../../model/text';
 import type { Trip } from '../../model/trip';
@@ -14,16 +13,16 @@ export function findInsurerHotline({ insurance }: Trip): Contact | undefined {
 }
 
 /** Matches on the name, in either direction, so that "Emirates UK desk" serves for "Emirates". */
-export function findAirlineHotline(trip: Trip, airlineName: string): Contact | undefined {
+function hasAirlineHotline(trip: Trip, airlineName: string): boolean {
   const airlineWords = ` ${normalizeText(airlineName)} `;
-  return trip.emergency.airlineHotlines.find(({ name }) => {
+  return trip.emergency.airlineHotlines.some(({ name }) => {
     const hotlineWords = ` ${normalizeText(name)} `;
     return hotlineWords.includes(airlineWords) || airlineWords.includes(hotlineWords);
   });
 }
 
-/** No open source lists airlines' numbers, so the user is asked for each of these. */
-export function listAirlinesWithoutHotline(trip: Trip): string[] {
+/** No open source lists airlines' numbers, so the user is asked for each airline in turn. */
+export function findAirlineWithoutHotline(trip: Trip): string | undefined {
   const names = trip.legs.flatMap(({ flightNo }) => findFlightAirline(flightNo)?.name ?? []);
-  return removeDuplicates(names).filter((name) => !findAirlineHotline(trip, name));
+  return names.find((name) => !hasAirlineHotline(trip, name));
 }

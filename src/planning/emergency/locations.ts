@@ -22,23 +22,25 @@ function listFlightAirports(trip: Trip): (Airport | undefined)[] {
 }
 
 /** One location per country: where the user is today, then the other stays, then the layovers. */
-export const listEmergencyLocations = memoizePlan((trip, { today }): EmergencyLocation[] => {
-  const stays = listStays(trip);
-  const currentAirport = stays.find((stay) => isCurrentStay(stay, today))?.airport;
-  const airports = [
-    currentAirport,
-    ...stays.map(({ airport }) => airport),
-    ...listFlightAirports(trip),
-  ];
-  const layoverCountries = listTransitCountries(trip);
-  const countryCodes = new Set([
-    ...(currentAirport ? [currentAirport.countryCode] : []),
-    ...listStayCountries(trip),
-    ...layoverCountries,
-  ]);
-  return [...countryCodes].map((countryCode) => ({
-    countryCode,
-    isLayover: layoverCountries.includes(countryCode),
-    airport: airports.find((airport) => airport?.countryCode === countryCode),
-  }));
-});
+export const listEmergencyLocations = memoizePlan(
+  (trip, { today }): [EmergencyLocation, ...EmergencyLocation[]] => {
+    const stays = listStays(trip);
+    const currentAirport = (stays.find((stay) => isCurrentStay(stay, today)) ?? stays[0])?.airport;
+    const currentCountry = currentAirport?.countryCode ?? trip.destCountry;
+    const airports = [
+      currentAirport,
+      ...stays.map(({ airport }) => airport),
+      ...listFlightAirports(trip),
+    ];
+    const layoverCountries = listTransitCountries(trip);
+    const toLocation = (countryCode: string): EmergencyLocation => ({
+      countryCode,
+      isLayover: layoverCountries.includes(countryCode),
+      airport: airports.find((airport) => airport?.countryCode === countryCode),
+    });
+    const otherCountries = [...listStayCountries(trip), ...layoverCountries].filter(
+      (countryCode) => countryCode !== currentCountry,
+    );
+    return [toLocation(currentCountry), ...otherCountries.map(toLocation)];
+  },
+);

@@ -6,7 +6,7 @@ import { getLocalNumbers } from './localNumbers';
 import { listEmergencyLocations } from './locations';
 
 export function summarizeEmergency(trip: Trip, context: PlanContext): SectionSummary {
-  const countryCode = listEmergencyLocations(trip, context)[0]?.countryCode ?? trip.destCountry;
+  const [{ countryCode }] = listEmergencyLocations(trip, context);
   const country = getCountryNameInSentence(countryCode);
   const { mainCalls, missingServices, caveats } = getLocalNumbers(countryCode, context.today);
   const [call] = mainCalls;

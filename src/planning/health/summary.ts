@@ -1,8 +1,48 @@
-// SCAFFOLD: not implemented yet.
+import { findMostSevere } from '../../model/finding';
 import type { SectionSummary } from '../../model/section';
+import { formatCount } from '../../model/text';
 import type { Trip } from '../../model/trip';
 import type { PlanContext } from '../context';
+import { isDomesticTrip } from '../route/stays';
+import { getTaskState } from '../timeline/taskState';
+import { countTickedItems, hasPolicy, listCoverageItems, listInsuranceFindings } from './coverage';
+import { listMedicationFindings } from './findings';
+import { listYellowFeverFindings } from './yellowFever';
 
-export function summarizeHealth(_trip: Trip, _context: PlanContext): SectionSummary {
-  return { figure: '–', caption: '', status: 'neutral', badge: 'Not built' };
+type SummaryStatus = Pick<SectionSummary, 'status' | 'badge' | 'alert'>;
+
+function getSummaryStatus(trip: Trip, context: PlanContext, untickedCount: number): SummaryStatus {
+  const openFindings = [
+    ...listMedicationFindings(trip, context),
+    ...listYellowFeverFindings(trip, context),
+  ].filter(({ status, task }) => status === 'fail' || (task && !getTaskState(trip, task).done));
+  const alert = findMostSevere(openFindings);
+  if (alert?.status === 'fail') return { status: 'fail', badge: 'Medicine banned', alert };
+  if (alert?.status === 'warn') return { status: 'warn', badge: 'Action needed', alert };
+  if (!hasPolicy(trip) && listInsuranceFindings(trip, context).length > 0)
+    return { status: 'verify', badge: 'Cover required' };
+  if (alert) return { status: 'verify', badge: `${openFindings.length} to verify` };
+  if (!hasPolicy(trip)) {
+    return isDomesticTrip(trip)
+      ? { status: 'neutral', badge: 'Optional' }
+      : { status: 'info', badge: 'Add policy' };
+  }
+  return untickedCount > 0
+    ? { status: 'info', badge: `${untickedCount} to check` }
+    : { status: 'pass', badge: 'Cover checked' };
+}
+
+/** A ban stays on the tile until the medicine is removed: ticking a task does not lift it. */
+export function summarizeHealth(trip: Trip, context: PlanContext): SectionSummary {
+  const items = listCoverageItems(trip, context);
+  const tickedCount = countTickedItems(trip, items);
+  const captions = [
+    trip.insurance.insurer,
+    trip.medications.length > 0 && formatCount(trip.medications.length, 'medicine'),
+  ];
+  return {
+    figure: hasPolicy(trip) ? `${tickedCount}/${items.length}` : 'No policy',
+    caption: captions.filter(Boolean).join(' · ') || 'Cover, medicines and vaccines',
+    ...getSummaryStatus(trip, context, items.length - tickedCount),
+  };
 }

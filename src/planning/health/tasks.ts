@@ -1,8 +1,99 @@
-// SCAFFOLD: not implemented yet.
+import { removeDuplicates } from '../../model/collections';
 import type { TaskDraft } from '../../model/task';
+import { formatCount, formatList } from '../../model/text';
 import type { Trip } from '../../model/trip';
-import type { PlanContext } from '../context';
+import { listHealthTopicRecords, type HealthTopic } from '../../reference/health/healthTopics';
+import { memoizePlan, type PlanContext } from '../context';
+import { formatCountryList } from '../emergency/formatCountryList';
+import { getOriginCountry, isDomesticTrip, listStayCountries } from '../route/stays';
+import { formatTripDates } from '../route/tripDates';
+import { countTickedItems, hasPolicy, listCoverageItems, listInsuranceFindings } from './coverage';
+import { listMedicationFindings } from './findings';
+import { getMedicationQuantity } from './medicationQuantity';
+import { findYellowFeverTask } from './yellowFever';
 
-export function listHealthTasks(_trip: Trip, _context: PlanContext): TaskDraft[] {
-  return [];
+/** Risks that justify an appointment. Hepatitis A alone would send everyone to a clinic. */
+const CLINIC_TOPICS: HealthTopic[] = [
+  'malaria',
+  'malariaAreas',
+  'yellowFever',
+  'typhoid',
+  'meningitis',
+  'polioEntryProof',
+  'measlesProof',
+];
+
+function findInsuranceTask(trip: Trip, context: PlanContext): TaskDraft | undefined {
+  if (isDomesticTrip(trip)) return undefined;
+  if (!hasPolicy(trip)) {
+    return {
+      id: 'health:insurance',
+      milestone: 'd60',
+      title: 'Get travel insurance and save the policy',
+      reason:
+        listInsuranceFindings(trip, context)[0]?.reason ??
+        'Cancellation cover starts only when you buy it, and treatment abroad can be costly.',
+      inputs: '',
+      section: 'Health',
+    };
+  }
+  const items = listCoverageItems(trip, context);
+  if (countTickedItems(trip, items) === items.length) return undefined;
+  return {
+    id: 'health:coverage',
+    milestone: 'd30',
+    title: 'Check that your policy covers this trip',
+    reason: 'A country, an activity or a condition that is left out can void a claim.',
+    inputs: `${formatCountryList(listStayCountries(trip))}, ${formatTripDates(trip)}`,
+    section: 'Health',
+  };
 }
+
+function findClinicTask(trip: Trip): TaskDraft | undefined {
+  const countryCodes = listStayCountries(trip).filter(
+    (code) =>
+      code !== getOriginCountry(trip) &&
+      listHealthTopicRecords(code).some(([, topics]) =>
+        topics.some((topic) => CLINIC_TOPICS.includes(topic)),
+      ),
+  );
+  if (countryCodes.length === 0) return undefined;
+  const countries = formatCountryList(countryCodes);
+  return {
+    id: 'health:clinic',
+    milestone: 'd60',
+    title: 'Book a travel clinic appointment',
+    reason: `You may need vaccines or tablets for ${countries}, and some courses take weeks.`,
+    inputs: countries,
+    section: 'Health',
+  };
+}
+
+function findSupplyTask(trip: Trip): TaskDraft | undefined {
+  if (trip.medications.length === 0) return undefined;
+  const supplies = formatList(
+    trip.medications.map((medication) => {
+      const quantity = getMedicationQuantity(trip, medication);
+      return `${quantity === undefined ? 'enough' : `${formatCount(quantity, 'dose')} of`} ${medication.name}`;
+    }),
+  );
+  return {
+    id: 'health:medication:supply',
+    milestone: 'd14',
+    title: 'Get your medicines and a copy of each prescription',
+    reason: `You need ${supplies}. A larger supply can take time to approve.`,
+    inputs: supplies,
+    section: 'Health',
+  };
+}
+
+/** Every task that names a medicine has an id that starts with `health:medication:`. */
+export const listHealthTasks = memoizePlan((trip, context): TaskDraft[] =>
+  [
+    findInsuranceTask(trip, context),
+    findClinicTask(trip),
+    findYellowFeverTask(trip),
+    ...removeDuplicates(listMedicationFindings(trip, context).map(({ task }) => task)),
+    findSupplyTask(trip),
+  ].filter((task) => task !== undefined),
+);

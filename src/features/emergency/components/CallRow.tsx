@@ -1,0 +1,35 @@
+import type { ReactElement } from 'react';
+import { IconButton } from '../../../components/IconButton';
+import type { IconName } from '../../../components/Icon';
+import { ListRow } from '../../../components/ListRow';
+import { openLink } from '../../../components/openLink';
+import { createPhoneUrl } from '../../../services/links';
+
+interface CallRowProps {
+  name: string;
+  phone: string;
+  note?: string;
+  icon?: IconName;
+  onEdit?: () => void;
+}
+
+export function dialNumber(phone: string): void {
+  openLink(createPhoneUrl(phone));
+}
+
+export function CallRow({ name, phone, note, icon, onEdit }: CallRowProps): ReactElement {
+  return (
+    <ListRow
+      icon={icon}
+      title={name}
+      detail={note ? `${phone} · ${note}` : phone}
+      actionIcon="call"
+      onPress={() => dialNumber(phone)}
+      trailing={
+        onEdit && (
+          <IconButton icon="create-outline" color="muted" label={`Edit ${name}`} onPress={onEdit} />
+        )
+      }
+    />
+  );
+}
