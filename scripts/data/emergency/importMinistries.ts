@@ -34,7 +34,7 @@ export function importMinistries(embassyDirectory: string): void {
       .filter(({ urls }) => urls.startsWith(UK_CONSULAR_BASE_URL))
       .map(({ host, urls }): UkConsularPageRecord => [
         host,
-        new URL(urls).href.slice(UK_CONSULAR_BASE_URL.length),
+        urls.slice(UK_CONSULAR_BASE_URL.length).split(' ')[0] ?? '',
       ]),
   });
 }

@@ -1,9 +1,9 @@
 import type { TaskDraft } from '../../model/task';
 import type { Trip } from '../../model/trip';
+import { formatCountryList } from '../../reference/places/countries';
 import type { PlanContext } from '../context';
 import { isDomesticTrip, listStayCountries } from '../route/stays';
 import { findSavedEmbassy, listForeignNationalities } from './embassies';
-import { formatCountryList } from './formatCountryList';
 
 /** Each task is listed only until the details that it asks for are saved. */
 export function listEmergencyTasks(trip: Trip, { profile }: PlanContext): TaskDraft[] {

@@ -2,7 +2,7 @@ import { removeDuplicates } from '../../model/collections';
 import type { IsoDate } from '../../model/dates';
 import { NOT_IN_DATA_MESSAGE, type Finding, type Link, type Status } from '../../model/finding';
 import type { Medication } from '../../model/health';
-import { formatList, normalizeText } from '../../model/text';
+import { formatList, joinSentences, normalizeText } from '../../model/text';
 import type { Trip } from '../../model/trip';
 import { citeAdvicePage } from '../../reference/health/advicePage';
 import {
@@ -10,8 +10,7 @@ import {
   COUNTRY_REGULATIONS_URL,
   type RuleEffect,
 } from '../../reference/health/medicationRules';
-import { getCountryNameInSentence } from '../../reference/places/countries';
-import { formatCountryList } from '../emergency/formatCountryList';
+import { formatCountryList, getCountryNameInSentence } from '../../reference/places/countries';
 import { countSupplyDays } from './medicationQuantity';
 import {
   appliesToAllMedicines,
@@ -83,7 +82,7 @@ function createCountryRuleFinding(
       title: isGeneral
         ? `Taking medicines into ${country}`
         : `${formatMedicationNames(medications)}: ${EFFECT_PHRASES[rule.effect]} ${country}`,
-      reason: sentences.filter(Boolean).join(' '),
+      reason: joinSentences(sentences),
       link: getAuthorityLink(restrictions),
     },
     citeAdvicePage(rule.page),
@@ -106,7 +105,7 @@ function listGeneralWarnings(restrictions: CountryRestrictions, today: IsoDate):
         id: `health:medication:${restrictions.countryCode}:general`,
         status: 'verify',
         title: `${formatMedicationNames(medications)}: may be controlled in ${country}`,
-        reason: sentences.filter(Boolean).join(' '),
+        reason: joinSentences(sentences),
         link: getAuthorityLink(restrictions) ?? REGULATIONS_LINK,
       },
       CONTROLLED_MEDICINES_CITATION,

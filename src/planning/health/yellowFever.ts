@@ -2,7 +2,7 @@ import { groupBy } from '../../model/collections';
 import { findMostSevere, type Finding } from '../../model/finding';
 import { memoizeByIdentity } from '../../model/memoize';
 import type { TaskDraft } from '../../model/task';
-import { formatList } from '../../model/text';
+import { formatList, joinSentences } from '../../model/text';
 import type { Trip } from '../../model/trip';
 import { citeAdvicePage } from '../../reference/health/advicePage';
 import {
@@ -10,10 +10,9 @@ import {
   listYellowFeverRules,
   type YellowFeverRule,
 } from '../../reference/health/yellowFever';
-import { getCountryNameInSentence } from '../../reference/places/countries';
+import { formatCountryList, getCountryNameInSentence } from '../../reference/places/countries';
 import { memoizePlan } from '../context';
 import { getOriginCountry, isDomesticTrip, listStayCountries } from '../route/stays';
-import { formatCountryList } from '../emergency/formatCountryList';
 import { listRouteStops, type RouteStop } from './routeStops';
 import { createRuleFinding } from './ruleFinding';
 
@@ -113,7 +112,7 @@ function describeOutcome(trip: Trip, outcome: ArrivalOutcome): Pick<Finding, 'ti
     arrival.isLayover && `You only connect in ${country}, so ask the airline whether it applies.`,
     isDisputed && 'Our sources disagree, and this is the stricter one.',
   ];
-  return { title: titles[status], reason: sentences.filter(Boolean).join(' ') };
+  return { title: titles[status], reason: joinSentences(sentences) };
 }
 
 export function isYellowFeverCertificateNeeded(trip: Trip): boolean {
