@@ -1,8 +1,8 @@
+import { buildPassport, buildTrip } from '../../dev/samples/builders';
 import type { IsoDate } from '../../src/model/dates';
-import { DEFAULT_PREFERENCES } from '../../src/model/preferences';
 import { EMPTY_PROFILE } from '../../src/model/profile';
 import { normalizeText } from '../../src/model/text';
-import { createTrip, type Trip } from '../../src/model/trip';
+import type { Trip } from '../../src/model/trip';
 import type { BorderPlan } from '../../src/planning/documents/borderPlan';
 import { planDocuments } from '../../src/planning/documents/documentPlan';
 import { findHomeEntry } from '../../src/planning/documents/homeChecks';
@@ -33,31 +33,21 @@ function getAirport(iata: string): Airport {
 }
 
 function createCaseTrip(workedCase: DocumentCase): Trip {
-  const destination = getAirport(workedCase.to);
-  return createTrip(
-    workedCase.id,
-    {
-      name: workedCase.id,
-      type: workedCase.return ? 'return' : 'oneWay',
-      originAirport: getAirport(workedCase.from).iata,
-      destAirport: destination.iata,
-      destCountry: destination.countryCode,
-      departDate: workedCase.depart,
-      returnDate: workedCase.return ?? undefined,
-      passports: workedCase.passports.map(({ nationality, issued, expires }, index) => ({
-        id: nationality,
+  return buildTrip({
+    type: workedCase.return ? 'return' : 'oneWay',
+    originAirport: getAirport(workedCase.from).iata,
+    destAirport: getAirport(workedCase.to).iata,
+    departDate: workedCase.depart,
+    returnDate: workedCase.return ?? undefined,
+    passports: workedCase.passports.map(({ nationality, issued, expires }, index) =>
+      buildPassport({
         nationality,
         issueDate: issued,
         expiryDate: expires,
         isPrimary: index === 0,
-      })),
-      activities: [],
-      luggagePlan: 'carryOnOnly',
-      allowanceKg: 0,
-      preferences: DEFAULT_PREFERENCES,
-    },
-    0,
-  );
+      }),
+    ),
+  });
 }
 
 /** A case may name a scheme without its country or punctuation: "ETA" matches "UK ETA". */

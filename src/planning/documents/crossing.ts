@@ -19,6 +19,8 @@ export interface Crossing {
   requirement: EntryRequirement;
   /** The other nationality, when it has a right of entry and `nationality` has none. */
   entitledNationality?: string;
+  /** Equals `entitledNationality` when only that passport will do. `requirement` is then its own. */
+  requiredNationality?: string;
   /** A visa or residence permit for the area that is valid on the day of arrival. */
   permit?: Permit;
 }
@@ -56,7 +58,12 @@ export function createCrossing(
   );
   // A country issues no visa or authorisation to someone who has a right to enter it.
   if (entitledNationality && (requirement.category !== 'visaFree' || requirement.lapsedOn))
-    return { ...input, entitledNationality, requirement: getRequirement(entitledNationality) };
+    return {
+      ...input,
+      entitledNationality,
+      requiredNationality: entitledNationality,
+      requirement: getRequirement(entitledNationality),
+    };
 
   const permit = findPermit(trip, border.area);
   const isPermitValid = permit && isPermitValidOn(permit, border.arrivalDate);

@@ -19,7 +19,7 @@ export interface DocumentPlan {
   findings: Finding[];
 }
 
-const ADD_PASSPORT_TASK = createDocumentTask('add-passport', {
+const ADD_PASSPORT_TASK = createDocumentTask('passport:missing', {
   milestone: 'd60',
   title: 'Add your passport to this trip',
   reason: 'Runup needs its country and dates to check the entry rules.',

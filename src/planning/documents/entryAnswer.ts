@@ -175,11 +175,11 @@ function answerFromPermit(crossing: Crossing, permit: Permit): AnswerContent {
   };
 }
 
-function answerFromOtherPassport(crossing: Crossing, entitledNationality: string): AnswerContent {
+function answerFromOtherPassport(crossing: Crossing, requiredNationality: string): AnswerContent {
   const { border, nationality, requirement } = crossing;
   return {
     label: getEntryLabel(requirement),
-    clause: `you need your ${getPassportName(entitledNationality)} for ${border.nameInSentence}`,
+    clause: `you need your ${getPassportName(requiredNationality)} for ${border.nameInSentence}`,
     status: 'warn',
     reason: `It gives you the right to enter. On your ${getPassportName(nationality)} alone, the airline may refuse to board you.`,
     facts: [],
@@ -188,9 +188,8 @@ function answerFromOtherPassport(crossing: Crossing, entitledNationality: string
 }
 
 function getAnswerContent(crossing: Crossing): AnswerContent {
-  const { requirement, permit, entitledNationality } = crossing;
-  if (entitledNationality && hasRightOfEntry(requirement.category))
-    return answerFromOtherPassport(crossing, entitledNationality);
+  const { requirement, permit, requiredNationality } = crossing;
+  if (requiredNationality) return answerFromOtherPassport(crossing, requiredNationality);
   return permit && !requirement.bindsVisaHolders
     ? answerFromPermit(crossing, permit)
     : answerFromRule(crossing);

@@ -25,6 +25,12 @@ const MAX_FLIGHT_DAYS = 2;
 
 export type PassportStatus = 'pass' | 'warn' | 'fail';
 
+export const PASSPORT_STATUS_CAPTIONS: Record<PassportStatus, string> = {
+  pass: 'Passport passes our checks',
+  warn: 'Passport is close to its limits',
+  fail: 'Passport needs renewing',
+};
+
 function createRenewalTask(
   passport: TravellerPassport,
   status: PassportStatus,
@@ -32,7 +38,7 @@ function createRenewalTask(
   if (status === 'pass') return undefined;
   const name = getPassportName(passport.nationality);
   const isRequired = status === 'fail';
-  return createDocumentTask(`renew:${passport.nationality}`, {
+  return createDocumentTask(`passport:${passport.nationality}`, {
     milestone: 'd60',
     title: isRequired
       ? `Renew your ${name}`

@@ -10,7 +10,7 @@ import { createRuleFinding } from '../health/ruleFinding';
 import { getOriginCountry } from '../route/stays';
 import type { Crossing } from './crossing';
 import type { EntryAnswer } from './entryAnswer';
-import { getDifficulty, hasRightOfEntry } from './entryRequirement';
+import { getDifficulty } from './entryRequirement';
 import type { Fact } from './findingParts';
 import { findHomePassport } from './homeChecks';
 import type { PassportStatus } from './passportChecks';
@@ -35,25 +35,18 @@ interface Criterion {
   reason: string;
 }
 
-/** True when this passport would not get the user on board, and the other one would. */
-export function needsOtherPassport({ crossing }: PassportOption): boolean {
-  return (
-    crossing.entitledNationality !== undefined && hasRightOfEntry(crossing.requirement.category)
-  );
-}
-
 function hasCategory({ crossing }: PassportOption, category: EntryCategory): boolean {
-  return crossing.requirement.category === category;
+  return crossing.requirement.category === category && !crossing.requiredNationality;
 }
 
 /** The first criterion on which the passports differ decides. */
 const CRITERIA: Criterion[] = [
   {
-    getRank: (option) => Number(!hasCategory(option, 'citizen') || needsOtherPassport(option)),
+    getRank: (option) => Number(!hasCategory(option, 'citizen')),
     reason: 'You are a citizen there, and a country expects its citizens to use its own passport.',
   },
   {
-    getRank: (option) => Number(needsOtherPassport(option)),
+    getRank: ({ crossing }) => Number(crossing.requiredNationality !== undefined),
     reason: 'It gives you free movement there.',
   },
   {
@@ -114,11 +107,9 @@ export function setPassportChoice(
 
 /** Which passport to show at each desk. */
 export function listPassportSteps(option: PassportOption): Fact[] {
-  const { trip, border, nationality, entitledNationality } = option.crossing;
+  const { trip, border, nationality, requiredNationality } = option.crossing;
   const origin = getOriginCountry(trip);
-  const entryPassport = getPassportName(
-    (needsOtherPassport(option) && entitledNationality) || nationality,
-  );
+  const entryPassport = getPassportName(requiredNationality ?? nationality);
   const homeNationality = findHomePassport(trip)?.nationality;
   const homePassport = homeNationality
     ? getPassportName(homeNationality)

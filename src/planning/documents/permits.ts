@@ -1,3 +1,4 @@
+import { removeById, upsertById } from '../../model/collections';
 import type { Permit } from '../../model/passport';
 import { compareStrings } from '../../model/text';
 import type { Trip } from '../../model/trip';
@@ -6,7 +7,7 @@ import { getEntryArea, type EntryArea } from '../../reference/places/entryAreas'
 
 const NO_EXPIRY = '9999-12-31';
 
-export const PERMIT_KIND_NAMES: Record<Permit['kind'], string> = {
+const PERMIT_KIND_NAMES: Record<Permit['kind'], string> = {
   visa: 'visa',
   residence: 'residence permit',
 };
@@ -24,4 +25,21 @@ export function findPermit(trip: Trip, area: EntryArea): Permit | undefined {
       compareStrings(left.expiryDate ?? NO_EXPIRY, right.expiryDate ?? NO_EXPIRY),
     )
     .at(-1);
+}
+
+function setPermits(trip: Trip, permits: Permit[]): Trip {
+  return { ...trip, documents: { ...trip.documents, permits } };
+}
+
+/** Replaces any other permit of the same kind and country, which also bounds the list. */
+export function savePermit(trip: Trip, permit: Permit): Trip {
+  const keptPermits = trip.documents.permits.filter(
+    ({ id, kind, countryCode }) =>
+      id === permit.id || kind !== permit.kind || countryCode !== permit.countryCode,
+  );
+  return setPermits(trip, upsertById(keptPermits, permit));
+}
+
+export function removePermit(trip: Trip, permitId: string): Trip {
+  return setPermits(trip, removeById(trip.documents.permits, permitId));
 }

@@ -3,14 +3,8 @@ import type { Trip } from '../../model/trip';
 import type { PlanContext } from '../context';
 import { planDocuments } from './documentPlan';
 import { listPassportFindings } from './findings';
-import { getPassportStatus, type PassportStatus } from './passportChecks';
+import { getPassportStatus, PASSPORT_STATUS_CAPTIONS } from './passportChecks';
 import { getVerdict } from './verdict';
-
-const PASSPORT_CAPTIONS: Record<PassportStatus, string> = {
-  pass: 'Passport passes our checks',
-  warn: 'Passport is close to its limits',
-  fail: 'Passport needs renewing',
-};
 
 /** Entry labels that are too long for a tile. */
 const SHORT_LABELS: Record<string, string> = {
@@ -27,11 +21,13 @@ function getFigure(label: string): string {
 }
 
 export function summarizeDocuments(trip: Trip, context: PlanContext): SectionSummary {
-  const { status, badge, leadEntry, mainProblem: alert } = getVerdict(trip, context);
+  const verdict = getVerdict(trip, context);
+  const { leadEntry, mainProblem: alert } = verdict;
+  const { status, label: badge } = verdict.badge;
   if (planDocuments(trip, context).kind === 'domestic')
     return { figure: 'Photo ID', caption: 'No passport needed', status, badge: 'Domestic' };
   if (!leadEntry)
     return { figure: 'Passport', caption: 'Add yours to check entry', status, badge, alert };
-  const caption = PASSPORT_CAPTIONS[getPassportStatus(listPassportFindings(trip, context))];
+  const caption = PASSPORT_STATUS_CAPTIONS[getPassportStatus(listPassportFindings(trip, context))];
   return { figure: getFigure(leadEntry.label), caption, status, badge, alert };
 }

@@ -13,6 +13,11 @@ export function collectTasks(findings: readonly Finding[]): TaskDraft[] {
     );
 }
 
+/** True for a task that ends with new passport details in the trip editor. */
+export function isPassportTask({ id }: TaskDraft): boolean {
+  return id.startsWith('documents:passport:');
+}
+
 export const listDocumentTasks = memoizePlan((trip, context): TaskDraft[] =>
   collectTasks(planDocuments(trip, context).findings),
 );

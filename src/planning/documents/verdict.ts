@@ -12,10 +12,13 @@ import { getDifficulty } from './entryRequirement';
 import { getPermissionName } from './entryWording';
 import { collectTasks } from './tasks';
 
-export interface Verdict {
+interface Badge {
   status: Status;
-  /** The status in a few words: "2 to verify". */
-  badge: string;
+  label: string;
+}
+
+export interface Verdict {
+  badge: Badge;
   sentence: string;
   /** The answer at the border that needs the most attention. */
   leadEntry?: EntryAnswer;
@@ -35,11 +38,7 @@ function isTicked(trip: Trip, { task }: Finding): boolean {
  * A tick settles a finding, except a fail or a passport warning: only new facts change those.
  * An application that is still to be made counts as a warning.
  */
-export function listOpenProblems(
-  trip: Trip,
-  findings: Finding[],
-  borders: BorderPlan[],
-): Finding[] {
+function listOpenProblems(trip: Trip, findings: Finding[], borders: BorderPlan[]): Finding[] {
   const options = borders.map(({ selected }) => selected);
   const passportFindings = options.flatMap((option) => option.passportFindings);
   const applicationIds = options.flatMap(({ entry }) =>
@@ -92,12 +91,18 @@ function writeSentence(
   return `Your passport passes our checks, and ${clause}.`;
 }
 
-function getBadge(problems: Finding[], openTaskCount: number): Pick<Verdict, 'status' | 'badge'> {
+function getBadge(problems: Finding[]): Badge {
   const status = findMostSevere(problems)?.status ?? 'pass';
-  if (status === 'fail') return { status, badge: 'Fail' };
-  if (status === 'warn') return { status, badge: 'Action needed' };
-  if (status === 'verify') return { status, badge: `${collectTasks(problems).length} to verify` };
-  return { status, badge: openTaskCount > 0 ? 'Checks pass' : 'All ticked' };
+  const labels: Partial<Record<Status, string>> = {
+    fail: 'Fail',
+    warn: 'Action needed',
+    verify: `${collectTasks(problems).length} to verify`,
+  };
+  return { status, label: labels[status] ?? 'Checks pass' };
+}
+
+export function getBorderBadge(trip: Trip, plan: BorderPlan): Badge {
+  return getBadge(listOpenProblems(trip, plan.findings, [plan]));
 }
 
 export const getVerdict = memoizePlan((trip, context): Verdict => {
@@ -112,7 +117,7 @@ export const getVerdict = memoizePlan((trip, context): Verdict => {
   const mainProblem = findMostSevere(problems);
   const lead = findLeadBorder(trip, plan.borders);
   return {
-    ...getBadge(problems, openTasks.length),
+    badge: getBadge(problems),
     sentence: lead
       ? writeSentence(trip, plan, lead, mainProblem)
       : `${mainProblem?.title ?? 'This is a domestic trip, so you need no passport or visa'}.`,

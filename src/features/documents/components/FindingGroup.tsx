@@ -1,0 +1,38 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { FindingContent } from '../../../components/FindingCard';
+import { FoldingCard } from '../../../components/FoldingCard';
+import type { IconName } from '../../../components/Icon';
+import { STATUS_STYLES } from '../../../components/statusStyles';
+import { getSeverity, type Finding } from '../../../model/finding';
+
+interface FindingGroupProps {
+  icon: IconName;
+  title: string;
+  detail?: string;
+  findings: readonly Finding[];
+}
+
+/** Worst first. It starts open when it holds a warning or a fail. */
+export function FindingGroup({ findings, ...header }: FindingGroupProps): ReactElement | null {
+  const sortedFindings = [...findings].sort(
+    (left, right) => getSeverity(right.status) - getSeverity(left.status),
+  );
+  const status = sortedFindings[0]?.status;
+  if (!status) return null;
+  return (
+    <FoldingCard
+      // A change of result resets the fold, so that a new problem is never hidden.
+      key={status}
+      {...header}
+      badge={status === 'info' ? undefined : { status, label: STATUS_STYLES[status].label }}
+      isInitiallyExpanded={status === 'warn' || status === 'fail'}
+    >
+      {sortedFindings.map((finding) => (
+        <View key={finding.id} className="p-4">
+          <FindingContent finding={finding} />
+        </View>
+      ))}
+    </FoldingCard>
+  );
+}
