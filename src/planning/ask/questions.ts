@@ -1,0 +1,53 @@
+import { memoizeByIdentity } from '../../model/memoize';
+import { normalizeText } from '../../model/text';
+import type { Trip } from '../../model/trip';
+import { getCityName } from '../../reference/places/airports';
+import { getCountryNameInSentence } from '../../reference/places/countries';
+import { listJourneys } from '../route/journeys';
+import { isDomesticTrip, listTransitCountries } from '../route/stays';
+
+const MAX_SUGGESTION_COUNT = 4;
+
+const PASSPORT_TOPIC =
+  /\b(pass?ports?|expir\w+|valid\w*|renew\w*|(six|6|three|3) months?|(ten|10) years?|e?visas?|esta|eta|etias|entry|enter(ing)?|borders?|documents?|id|let (me |us )?in(to)?)\b/;
+
+/** True when the passport check, which needs dates that Ask never sends, bears on `question`. */
+export function isPassportQuestion(question: string): boolean {
+  return PASSPORT_TOPIC.test(normalizeText(question));
+}
+
+/** In descending order of relevance. A question reveals nothing beyond the trip summary. */
+const listTripQuestions = memoizeByIdentity((trip: Trip): string[] => {
+  const nationalities = trip.passports.map(({ nationality }) => nationality);
+  const country = getCountryNameInSentence(trip.destCountry);
+  const layoverAirport = listJourneys(trip).find(({ legs }) => legs.length > 1)?.first.leg
+    .toAirport;
+  const transitCountry = listTransitCountries(trip).find((code) => !nationalities.includes(code));
+  const connectionQuestion =
+    layoverAirport && `What should I know about my connection in ${getCityName(layoverAirport)}?`;
+
+  const questions = isDomesticTrip(trip)
+    ? [
+        'Which ID do I need for this flight?',
+        connectionQuestion,
+        'How early should I get to the airport?',
+        'What can I take in my cabin bag?',
+      ]
+    : [
+        nationalities.length > 1 && 'Which passport should I show, and where?',
+        !nationalities.includes(trip.destCountry) && `Do I need a visa for ${country}?`,
+        connectionQuestion,
+        transitCountry &&
+          `Do I need a transit visa for ${getCountryNameInSentence(transitCountry)}?`,
+        `How long must my passport be valid for ${country}?`,
+        'What might I be asked to show on arrival?',
+        `Are there health or medicine rules for ${country}?`,
+      ];
+  return questions.filter((question) => typeof question === 'string');
+});
+
+export function listSuggestedQuestions(trip: Trip, askedQuestions: readonly string[]): string[] {
+  return listTripQuestions(trip)
+    .filter((question) => !askedQuestions.includes(question))
+    .slice(0, MAX_SUGGESTION_COUNT);
+}
