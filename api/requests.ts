@@ -36,17 +36,15 @@ const summaryLegSchema = object({
 const summarySchema = object({
   destination: airportField,
   departDate: dateField,
-  returnDate: dateField.optional(),
+  returnDate: dateField.optional().test({
+    name: 'date-order',
+    message: '${path} must not be before departDate',
+    test: (returnDate, { parent: { departDate } }) =>
+      returnDate === undefined || typeof departDate !== 'string' || returnDate >= departDate,
+  }),
   nationalities: createListField(countryField).max(MAX_NATIONALITY_COUNT),
   legs: createListField(summaryLegSchema).max(LIMITS.legCount),
-})
-  .exact()
-  .test({
-    name: 'date-order',
-    message: '${path}.returnDate must not be before departDate',
-    skipAbsent: true,
-    test: ({ departDate, returnDate }) => returnDate === undefined || returnDate >= departDate,
-  });
+}).exact();
 
 export const askRequestSchema: ObjectSchema<AskRequest> = object({
   question: textField.max(MAX_QUESTION_LENGTH).matches(/\S/, '${path} must not be blank'),

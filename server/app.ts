@@ -5,6 +5,7 @@ import { ApiError } from './apiError';
 import type { ServerDependencies } from './dependencies';
 import { createErrorHandler } from './errorHandler';
 import { createClientRateLimit } from './guards/rateLimits';
+import { createAskRoute } from './routes/ask';
 import { createRateHandler } from './routes/rate';
 import { createWeatherHandler } from './routes/weather';
 
@@ -30,6 +31,7 @@ export function createApp(dependencies: ServerDependencies): Hono {
   app.get('/health', (context) => context.json({ status: 'ok', dataVersion: DATA_VERSION }));
   app.get('/weather', limitRequests, createWeatherHandler(dependencies));
   app.get('/rate', limitRequests, createRateHandler(dependencies));
+  app.route('/ask', createAskRoute(dependencies));
   app.all('*', () => {
     throw new ApiError('notFound', 'No route matches this method and path');
   });

@@ -1,20 +1,11 @@
 import { runServer } from '../../server/runServer';
 import { createUpstreams } from '../../server/upstreams/createUpstreams';
-import { getSampleRate } from './sampleRate';
-import { getSampleWeather } from './sampleWeather';
-
-/** Parallel browser tests share one client address. */
-const DEV_REQUEST_LIMIT = '1000000';
+import { createStandIns, RAISED_CLIENT_LIMITS } from './standIns';
 
 void runServer({
-  defaultSettings: {
-    CLIENT_REQUESTS_PER_MINUTE: DEV_REQUEST_LIMIT,
-    CLIENT_QUESTIONS_PER_HOUR: DEV_REQUEST_LIMIT,
-  },
+  defaultSettings: RAISED_CLIENT_LIMITS,
   createUpstreams: (config) => ({
-    forecast: getSampleWeather,
-    historical: getSampleWeather,
-    rate: getSampleRate,
+    ...createStandIns(process.env.DEV_ASK_FAILURE),
     ...createUpstreams(config),
   }),
 });

@@ -10,8 +10,9 @@ const IPV6_PREFIX_GROUP_COUNT = 4;
 function normalizeAddress(text: string): string | undefined {
   const address = text
     .trim()
+    .toLowerCase()
     .replace(/^\[(.+)\](:\d+)?$/, '$1')
-    .replace(/^(?:::ffff:)?(\d+\.[\d.]+)(:\d+)?$/i, '$1');
+    .replace(/^(?:::ffff:)?(\d+\.[\d.]+)(:\d+)?$/, '$1');
   if (isIPv4(address)) return address;
   if (isIPv6(address)) return expandIPv6(address).split(':', IPV6_PREFIX_GROUP_COUNT).join(':');
   return undefined;

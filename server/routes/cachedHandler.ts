@@ -1,6 +1,6 @@
 import type { Handler } from 'hono';
 import { LRUCache } from 'lru-cache';
-import type { Schema } from 'yup';
+import type { AnyObjectSchema, Schema } from 'yup';
 import { MS_PER_MINUTE } from '../../src/model/dates';
 import type { Clock } from '../../src/services/clock';
 import { validateInput } from '../guards/validateInput';
@@ -10,7 +10,7 @@ const MAX_TOTAL_BYTES = 16_000_000;
 
 interface CachedRoute<Query> {
   clock: Clock;
-  querySchema: Schema<Query>;
+  querySchema: Schema<Query> & Pick<AnyObjectSchema, 'fields'>;
   formatQuery: (query: Query) => string;
   getTtlMinutes: (query: Query) => number;
   loadReply: (query: Query) => Promise<object>;
@@ -31,7 +31,8 @@ export function createCachedHandler<Query>(route: CachedRoute<Query>): Handler {
   });
 
   function loadBody(parameters: Record<string, string>): Promise<string> {
-    const query = validateInput(route.querySchema, parameters, { stripUnknown: true });
+    const entries = Object.keys(route.querySchema.fields).map((name) => [name, parameters[name]]);
+    const query = validateInput(route.querySchema, Object.fromEntries(entries));
     const ttl = route.getTtlMinutes(query) * MS_PER_MINUTE;
     return cache.forceFetch(route.formatQuery(query), { context: { query }, ttl });
   }
