@@ -1,5 +1,4 @@
 import { memoizeByIdentity } from '../../model/memoize';
-import { normalizeText } from '../../model/text';
 import type { Trip } from '../../model/trip';
 import { getCityName } from '../../reference/places/airports';
 import { getCountryNameInSentence } from '../../reference/places/countries';
@@ -7,14 +6,6 @@ import { listJourneys } from '../route/journeys';
 import { isDomesticTrip, listTransitCountries } from '../route/stays';
 
 const MAX_SUGGESTION_COUNT = 4;
-
-const PASSPORT_TOPIC =
-  /\b(pass?ports?|expir\w+|valid\w*|renew\w*|(six|6|three|3) months?|(ten|10) years?|e?visas?|esta|eta|etias|entry|enter(ing)?|borders?|documents?|id|let (me |us )?in(to)?)\b/;
-
-/** True when the passport check, which needs dates that Ask never sends, bears on `question`. */
-export function isPassportQuestion(question: string): boolean {
-  return PASSPORT_TOPIC.test(normalizeText(question));
-}
 
 /** In descending order of relevance. A question reveals nothing beyond the trip summary. */
 const listTripQuestions = memoizeByIdentity((trip: Trip): string[] => {
