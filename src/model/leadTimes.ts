@@ -20,6 +20,13 @@ const TYPICAL_LEAD_TIMES: LeadTimes = {
   checkInOpensHrs: 24,
 };
 
+/** The two durations total under a day, so leaving home is never before the eve of the flight. */
+export const MAX_LEAD_TIMES: LeadTimes = {
+  homeToAirportMin: 720,
+  arriveBeforeMin: 600,
+  checkInOpensHrs: 1440,
+};
+
 export const DEFAULT_LEAD_TIMES: TripLeadTimes = {
   outbound: TYPICAL_LEAD_TIMES,
   homebound: TYPICAL_LEAD_TIMES,

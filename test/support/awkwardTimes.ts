@@ -3,7 +3,7 @@ import { MINUTES_PER_DAY, MS_PER_MINUTE } from '../../src/model/dates';
 import { findAirport } from '../../src/reference/places/airports';
 
 /** Both sides of the date line, odd offsets, and clocks that change at midnight or by 30 minutes. */
-const AIRPORT_CODES = 'LHR JFK AKL HNL CXI PPG KTM LDH SCL HND'.split(' ');
+const AIRPORT_CODES = 'LHR JFK AKL HNL CXI PPG KTM LDH SCL ICN'.split(' ');
 const CLOCK_CHANGE_DATES = '03-14 03-28 04-04 09-05 09-26 10-03 10-31 11-07'.split(' ');
 
 export const awkwardAirportArbitrary = fc

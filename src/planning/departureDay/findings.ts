@@ -5,7 +5,7 @@ import type { Trip } from '../../model/trip';
 import { toInstant, toLocalDateTime } from '../../reference/places/timeZones';
 import { BAG_DROP_MINUTES, GATE_CLOSE_MINUTES, type DepartureTimes } from './departureTimes';
 
-function checkAirportArrival(trip: Trip, times: DepartureTimes): Finding | undefined {
+export function checkAirportArrival(trip: Trip, times: DepartureTimes): Finding | undefined {
   const { airportArrival, bagDrop, gateClose, flight } = times;
   if (airportArrival <= bagDrop) return undefined;
   const leadTime = formatCount(countMinutesBetween(airportArrival, flight.departure), 'minute');
@@ -35,7 +35,7 @@ function getUtcOffset(instant: Instant, zone: string): number {
   return toInstant(toLocalDateTime(instant, zone), 'UTC') - instant;
 }
 
-function checkClockChange(times: DepartureTimes): Finding | undefined {
+export function checkClockChange(times: DepartureTimes): Finding | undefined {
   const { checkInOpens, leaveHome, flight, zone } = times;
   const firstInstant = Math.min(checkInOpens, leaveHome);
   if (getUtcOffset(firstInstant, zone) === getUtcOffset(flight.departure, zone)) return undefined;

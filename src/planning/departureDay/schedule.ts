@@ -10,6 +10,7 @@ import type { Direction } from '../../model/leadTimes';
 import { formatCount } from '../../model/text';
 import type { Trip } from '../../model/trip';
 import { toLocalDateTime } from '../../reference/places/timeZones';
+import { formatFlightNumber } from '../flights/flightNumber';
 import {
   BAG_DROP_MINUTES,
   GATE_CLOSE_MINUTES,
@@ -34,7 +35,7 @@ export interface DepartureSchedule {
   times: DepartureTimes;
   airportName: string;
   flightDate: IsoDate;
-  /** "BA5 at 10:00 from London Heathrow" */
+  /** "BA 5 at 10:00 from London Heathrow" */
   flightLabel: string;
   leaveHome: DepartureStep;
   checkInOpens: DepartureStep;
@@ -88,7 +89,7 @@ export function buildDepartureSchedule(
     times,
     airportName,
     flightDate: getDatePart(leg.depLocal),
-    flightLabel: `${leg.flightNo || 'Flight'} at ${getTimePart(leg.depLocal)} from ${airportName}`,
+    flightLabel: `${formatFlightNumber(leg.flightNo) || 'Flight'} at ${getTimePart(leg.depLocal)} from ${airportName}`,
     leaveHome,
     checkInOpens,
     steps,

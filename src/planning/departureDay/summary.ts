@@ -3,7 +3,7 @@ import { DIRECTION_LABELS } from '../../model/leadTimes';
 import type { SectionSummary } from '../../model/section';
 import type { Trip } from '../../model/trip';
 import type { PlanContext } from '../context';
-import { listDepartureFindings } from './findings';
+import { checkAirportArrival } from './findings';
 import { buildDepartureSchedule, getCurrentDirection } from './schedule';
 
 export function summarizeDepartureDay(trip: Trip, { today }: PlanContext): SectionSummary {
@@ -17,7 +17,7 @@ export function summarizeDepartureDay(trip: Trip, { today }: PlanContext): Secti
       badge: 'Needs a flight',
     };
   const { title, date, time } = schedule.leaveHome;
-  const alert = listDepartureFindings(trip, schedule.times).find(({ status }) => status !== 'info');
+  const alert = checkAirportArrival(trip, schedule.times);
   return {
     figure: time,
     caption: `${title}, ${formatWeekdayDate(date)}`,

@@ -1,0 +1,58 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { Card } from '../../../components/Card';
+import type { IconName } from '../../../components/Icon';
+import { RailItem } from '../../../components/Rail';
+import { Text } from '../../../components/Text';
+import { formatWeekdayDate } from '../../../model/dateFormat';
+import type { DepartureSchedule, StepName } from '../../../planning/departureDay/schedule';
+
+const STEP_ICONS: Record<StepName, IconName> = {
+  checkInOpens: 'phone-portrait-outline',
+  leaveHome: 'home-outline',
+  airportArrival: 'business-outline',
+  bagDrop: 'briefcase-outline',
+  gateClose: 'airplane-outline',
+};
+
+interface DepartureRailProps {
+  schedule: DepartureSchedule;
+  isArrivalLate: boolean;
+}
+
+export function DepartureRail({ schedule, isArrivalLate }: DepartureRailProps): ReactElement {
+  const { steps, flightDate, airportName } = schedule;
+  return (
+    <Card>
+      <View className="-mb-3">
+        {steps.map(({ name, title, detail, date, time }, index) => (
+          <RailItem key={name} icon={STEP_ICONS[name]} isLast={index === steps.length - 1}>
+            <View accessible className="min-h-11 flex-row gap-2">
+              <View className="flex-1">
+                <Text variant="label">{title}</Text>
+                {name === 'airportArrival' && isArrivalLate ? (
+                  <Text variant="caption" tone="fail">
+                    After bag drop closes
+                  </Text>
+                ) : (
+                  <Text variant="caption">{detail}</Text>
+                )}
+              </View>
+              <View className="items-end">
+                <Text variant="heading" tone="navy">
+                  {time}
+                </Text>
+                {date !== flightDate && <Text variant="caption">{formatWeekdayDate(date)}</Text>}
+              </View>
+            </View>
+          </RailItem>
+        ))}
+      </View>
+      <View className="border-t border-edge pt-3">
+        <Text variant="caption">
+          Local times at {airportName}. Your airline sets the real deadlines, so check your booking.
+        </Text>
+      </View>
+    </Card>
+  );
+}
