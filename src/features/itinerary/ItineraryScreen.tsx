@@ -1,9 +1,85 @@
-// SCAFFOLD: not implemented yet.
-import type { ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
+import { FlatList, View } from 'react-native';
+import { AddTile } from '../../components/AddTile';
+import { Button } from '../../components/Button';
+import { EmptyState } from '../../components/EmptyState';
+import { useContentPadding } from '../../components/layout/PageBody';
 import { Screen } from '../../components/layout/Screen';
+import { SECTION_ICONS } from '../../components/sectionIcons';
+import { ImportButton } from '../../flows/import/ImportButton';
+import { useLegEditor } from '../../flows/leg/useLegEditor';
 import { SECTION_TITLES } from '../../model/section';
+import { listItineraryEntries } from '../../planning/itinerary/entries';
+import { getTripPhase } from '../../planning/route/tripDates';
 import type { TripScreenProps } from '../../routes';
+import { useToday } from '../../store/planContext';
+import { SIZES } from '../../theme/tokens';
+import { EntryRow } from './components/EntryRow';
+import { listItineraryRows } from './itineraryRows';
+import { useBookingEditor } from './useBookingEditor';
+
+const FIRST_SCREEN_ROW_COUNT = 4;
 
 export function ItineraryScreen({ trip }: TripScreenProps): ReactElement {
-  return <Screen title={SECTION_TITLES.Itinerary} overline={trip.name} />;
+  const today = useToday();
+  const padding = useContentPadding(SIZES.tabClearance);
+  const { addLeg, editLeg, legSheet } = useLegEditor(trip);
+  const { addBooking, editBooking, bookingSheet } = useBookingEditor(trip);
+  const [showsEarlier, setShowsEarlier] = useState(false);
+
+  const fromDate = getTripPhase(trip, today) === 'underway' && !showsEarlier ? today : undefined;
+  const rows = useMemo(() => listItineraryRows(trip, fromDate), [trip, fromDate]);
+  const entryCount = listItineraryEntries(trip).length;
+  const addAction = { label: 'Add a booking', onPress: addBooking };
+
+  return (
+    <Screen
+      title={SECTION_TITLES.Itinerary}
+      overline={trip.name}
+      isScrollable={false}
+      addAction={entryCount > 0 ? addAction : undefined}
+    >
+      <FlatList
+        data={rows}
+        keyExtractor={({ entry }) => entry.id}
+        renderItem={({ item }) => (
+          <EntryRow {...item} onEditLeg={editLeg} onEditBooking={editBooking} />
+        )}
+        initialNumToRender={FIRST_SCREEN_ROW_COUNT}
+        maxToRenderPerBatch={FIRST_SCREEN_ROW_COUNT}
+        windowSize={7}
+        // The import sheet is rendered inside this list.
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={padding}
+        ListHeaderComponent={
+          <View className="pb-1">
+            {entryCount === 0 && (
+              <EmptyState
+                icon={SECTION_ICONS.Itinerary}
+                title="Nothing booked yet"
+                description="Keep flights, beds, transfers and plans in one list that opens without a connection."
+                action={addAction}
+              />
+            )}
+            {entryCount > rows.length && (
+              <Button
+                variant="text"
+                icon="chevron-up"
+                label={`Show ${entryCount - rows.length} earlier`}
+                onPress={() => setShowsEarlier(true)}
+              />
+            )}
+          </View>
+        }
+        ListFooterComponent={
+          <View className="gap-3 pt-2">
+            <AddTile icon="airplane-outline" label="Add a flight" onPress={addLeg} />
+            <ImportButton trip={trip} />
+          </View>
+        }
+      />
+      {legSheet}
+      {bookingSheet}
+    </Screen>
+  );
 }

@@ -1,21 +1,13 @@
 import { lazy, object, string, type Lazy, type StringSchema } from 'yup';
+import { createDateRule } from '../../components/fields/dateRule';
 import type { Booking } from '../../model/booking';
-import { isIsoDate, isLocalDateTime } from '../../model/dates';
+import { isLocalDateTime, type Instant } from '../../model/dates';
 import type { Trip } from '../../model/trip';
 import { listInstants } from '../../reference/places/timeZones';
 import { toBookingFields, toFormValues, type BookingFormValues } from './bookingFormValues';
 
-/** The range of the bundled time-zone table. */
-const YEARS = { min: '2015', max: '2037' };
-
-const dateRule = string().test(
-  'year-range',
-  `Use a year from ${YEARS.min} to ${YEARS.max}.`,
-  (date) => !date || (isIsoDate(date) && date >= YEARS.min && date <= `${YEARS.max}-12-31`),
-);
-
 /** Returns undefined while the date, the time or the zone is missing. */
-function findInstants(local: string | undefined, zone: string): number[] | undefined {
+function findInstants(local: string | undefined, zone: string): Instant[] | undefined {
   return local && zone && isLocalDateTime(local) ? listInstants(local, zone) : undefined;
 }
 
@@ -49,9 +41,9 @@ export function createBookingFormSchema(trip: Trip | undefined): Lazy<unknown> {
         : 'The end cannot be before the start.';
     return object({
       title: string().trim().required('Give the booking a name.'),
-      startDate: dateRule.required('Choose the date.'),
+      startDate: createDateRule().required('Choose the date.'),
       startTime: createTimeRule(booking.start, booking.zone),
-      endDate: dateRule
+      endDate: createDateRule()
         .test(
           'required',
           'Choose the day you check out.',
@@ -64,7 +56,9 @@ export function createBookingFormSchema(trip: Trip | undefined): Lazy<unknown> {
         ),
       endTime: createTimeRule(booking.end, booking.endZone ?? booking.zone).test(
         'order',
-        values.endDate ? orderMessage : 'That is before the start. If it ends later, set the date.',
+        values.type === 'lodging'
+          ? orderMessage
+          : 'That is before the start. If it ends later, set the date.',
         () => isEndTimeInOrder(booking),
       ),
       zone: string().test('required', 'Choose the nearest city.', () => booking.zone !== ''),

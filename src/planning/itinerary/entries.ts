@@ -14,7 +14,7 @@ import { memoizeByIdentity } from '../../model/memoize';
 import type { Trip } from '../../model/trip';
 import { getCityName } from '../../reference/places/airports';
 import { toInstant } from '../../reference/places/timeZones';
-import { findHomeboundJourney, listJourneys } from '../route/journeys';
+import { findHomeboundJourney, listJourneys, type Journey } from '../route/journeys';
 import { sortLegs, type TimedLeg } from '../route/timedLegs';
 import { getDepartureZone, getStartZone, MIDDAY, NIGHT_TIME } from './entryZones';
 
@@ -91,16 +91,17 @@ function listNearbyTransferStarts(trip: Trip, instant: Instant): Instant[] {
 }
 
 function findLanding(trip: Trip, { kind, booking, date, zone }: BookingEntry): Instant | undefined {
-  // A room booked for tonight is also the one reached after a landing in the small hours.
   const nextDate = addDays(date, 1);
-  const coversNight = kind === 'checkIn' && getDatePart(booking.end ?? '') !== nextDate;
-  const dayEnd = joinDateTime(nextDate, coversNight ? NIGHT_TIME : '00:00');
+  const endsNextDay = getDatePart(booking.end ?? '') === nextDate;
+  const landsThatDay = ({ first, last }: Journey): boolean => {
+    // Tonight's room also follows a landing in the small hours, unless it is at the origin.
+    const coversNight = kind === 'checkIn' && !(endsNextDay && first.from?.tz === zone);
+    const dayEnd = joinDateTime(nextDate, coversNight ? NIGHT_TIME : '00:00');
+    return last.to?.tz === zone && last.leg.arrLocal > date && last.leg.arrLocal < dayEnd;
+  };
   const homebound = findHomeboundJourney(trip);
-  return listJourneys(trip)
-    .filter((journey) => journey !== homebound)
-    .map(({ last }) => last)
-    .find(({ to, leg }) => to?.tz === zone && leg.arrLocal > date && leg.arrLocal < dayEnd)
-    ?.arrival;
+  const journeys = listJourneys(trip).filter((journey) => journey !== homebound);
+  return journeys.find(landsThatDay)?.last.arrival;
 }
 
 function findTakeOff(trip: Trip, { date, zone }: BookingEntry): Instant | undefined {

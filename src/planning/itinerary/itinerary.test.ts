@@ -55,8 +55,13 @@ describe('listItineraryEntries', () => {
 
   test('checks in after a flight that lands past midnight', () => {
     const legs = [buildFlight('LHR', '2027-06-10T22:00', 'CDG', '2027-06-11T00:20')];
-    const hotel = buildBooking({ title: 'Hotel', start: '2027-06-10T15:00', zone: PARIS });
-    expect(listKinds({ ...PARIS_TRIP, legs }, [hotel])).toEqual(['flight', 'checkIn']);
+    const hotel = buildBooking({
+      title: 'Hotel',
+      start: '2027-06-10T15:00',
+      end: '2027-06-11',
+      zone: PARIS,
+    });
+    expect(listKinds({ ...PARIS_TRIP, legs }, [hotel])).toEqual(['flight', 'checkIn', 'checkOut']);
   });
 
   test('keeps an airport hotel before the next morning’s domestic flight', () => {
