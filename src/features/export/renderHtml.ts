@@ -38,7 +38,7 @@ function renderRow({
   details = [],
   status,
   isChecked,
-  citation,
+  citations = [],
 }: DocumentRow): string {
   return [
     '<div class="row">',
@@ -47,7 +47,7 @@ function renderRow({
     '<div class="content">',
     renderText(title, 'title'),
     ...details.map((detail) => renderText(detail)),
-    citation ? renderCitation(citation) : '',
+    ...citations.map(renderCitation),
     '</div>',
     status ? renderBadge(status) : '',
     '</div>',

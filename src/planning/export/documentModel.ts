@@ -9,7 +9,7 @@ export interface DocumentRow {
   status?: Status;
   /** Defined only for a row that has a tick box. */
   isChecked?: boolean;
-  citation?: Citation;
+  citations?: Citation[];
 }
 
 export interface DocumentGroup {
@@ -41,5 +41,5 @@ export function removeEmptyLines(lines: readonly (string | false | undefined)[])
 }
 
 export function toFindingRow({ status, title, reason, citation }: Finding): DocumentRow {
-  return { status, title, details: removeEmptyLines([reason]), citation };
+  return { status, title, details: removeEmptyLines([reason]), citations: citation && [citation] };
 }

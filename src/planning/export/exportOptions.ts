@@ -1,7 +1,8 @@
+import { formatList } from '../../model/text';
+
 /** The parts that follow page one, in order. */
 export const EXPORT_SECTION_TITLES = {
   itinerary: 'Itinerary',
-  documents: 'Documents',
   connections: 'Connections',
   departureDay: 'Departure day',
   tasks: 'Tasks',
@@ -32,3 +33,8 @@ export const DEFAULT_EXPORT_OPTIONS: ExportOptions = {
   sections: EXPORT_SECTIONS,
   includedDetails: [],
 };
+
+/** "notes and medical details" */
+export function formatPrivateDetails(details: readonly PrivateDetail[]): string {
+  return formatList(details.map((detail) => PRIVATE_DETAIL_LABELS[detail].toLowerCase()));
+}

@@ -1,0 +1,81 @@
+import { formatDate } from '../../model/dateFormat';
+import { addMonths } from '../../model/dates';
+import type { MedicalCard } from '../../model/emergency';
+import type { Medication } from '../../model/health';
+import { normalizeText } from '../../model/text';
+import type { Trip } from '../../model/trip';
+import { matchSubstances } from '../../reference/health/substances';
+
+export type TextFilter = (text: string) => string;
+
+const MASK = '•••';
+
+const FORMATTED_DATES = /\b\d{1,2} [A-Z][a-z]{2} \d{4}\b/g;
+/** The ten-year rule names the tenth anniversary, which gives the date of issue away. */
+const TEN_YEARS_IN_MONTHS = 120;
+
+/** Anything shorter would also match inside ordinary words and house numbers. */
+const MIN_REFERENCE_LENGTH = 4;
+/** A code inside a longer entry such as "Agency 48213377, desk 2". */
+const EMBEDDED_CODES = /(?=[a-z]*\d)[a-z\d]{5,}/gi;
+/** Includes every character that has a meaning in a regular expression. */
+const SEPARATORS = /[\s!-/:-@[-`{-~]/g;
+
+const MIN_MEDICAL_WORD_LENGTH = 4;
+const FILLER_WORDS = new Set(
+  'with when only each once twice take daily morning night travel type mild none known'.split(' '),
+);
+
+/** Returns a function that masks each of `references`, whatever its letter case and separators. */
+export function createReferenceMasker(references: readonly string[]): TextFilter {
+  const patterns = references
+    .flatMap((reference) => [reference, ...(reference.match(EMBEDDED_CODES) ?? [])])
+    .map((reference) => [...reference.replace(SEPARATORS, '')])
+    .filter((characters) => characters.length >= MIN_REFERENCE_LENGTH)
+    .sort((left, right) => right.length - left.length)
+    .map((characters) => characters.join(`${SEPARATORS.source}*`));
+  if (patterns.length === 0) return (text) => text;
+  const pattern = new RegExp(patterns.join('|'), 'gi');
+  return (text) => text.replace(pattern, MASK);
+}
+
+function listMedicalTerms(phrase: string): string[] {
+  const normalizedPhrase = normalizeText(phrase);
+  const words = normalizedPhrase
+    .split(' ')
+    .filter((word) => word.length >= MIN_MEDICAL_WORD_LENGTH);
+  return (
+    [normalizedPhrase, ...words]
+      .filter((term) => term !== '' && !FILLER_WORDS.has(term))
+      // A Latin term matches whole words only. Some other scripts have no spaces between words.
+      .map((term) => (/^[a-z\d]/.test(term) ? ` ${term} ` : term))
+  );
+}
+
+/** Returns a test for text that names the user's medical details, or any medicine in the data. */
+export function createMedicalDetector(
+  medications: readonly Medication[],
+  { conditions, allergies }: MedicalCard,
+): (text: string) => boolean {
+  const terms = [
+    ...medications.map(({ name }) => name),
+    ...`${conditions},${allergies}`.split(/[,;、\n]/),
+  ].flatMap(listMedicalTerms);
+  return (text) => {
+    const paddedText = ` ${normalizeText(text)} `;
+    return terms.some((term) => paddedText.includes(term)) || matchSubstances(text).length > 0;
+  };
+}
+
+/** Returns a function that masks passport and permit dates in the text of a finding or a task. */
+export function createPassportDateMasker({ passports, documents }: Trip): TextFilter {
+  const dates = [
+    ...passports.flatMap(({ issueDate, expiryDate }) => [
+      issueDate,
+      expiryDate,
+      addMonths(issueDate, TEN_YEARS_IN_MONTHS),
+    ]),
+    ...documents.permits.flatMap(({ expiryDate }) => expiryDate ?? []),
+  ].map(formatDate);
+  return (text) => text.replace(FORMATTED_DATES, (date) => (dates.includes(date) ? MASK : date));
+}

@@ -1,0 +1,110 @@
+import { removeDuplicates } from '../../../model/collections';
+import type { Contact } from '../../../model/emergency';
+import { NOT_IN_DATA_MESSAGE } from '../../../model/finding';
+import { capitalizeFirst, formatList } from '../../../model/text';
+import { getCountryName } from '../../../reference/places/countries';
+import type { Embassy } from '../../emergency/embassies';
+import { buildEmergencyPlan, type CountryEmergencyPlan } from '../../emergency/emergencyPlan';
+import type { EmergencyCall } from '../../emergency/localNumbers';
+import { joinDetails } from '../../itinerary/entryText';
+import { removeEmptyLines, type DocumentGroup, type DocumentRow } from '../documentModel';
+import type { RedactedPlan } from '../redactPlan';
+
+function toCallRow({ label, phone, condition, isDisputed }: EmergencyCall): DocumentRow {
+  return {
+    label: phone,
+    title: label,
+    details: removeEmptyLines([condition]),
+    status: isDisputed ? 'verify' : undefined,
+  };
+}
+
+/** The number has its own line, because beside a right-to-left name its groups would reverse. */
+function toContactRow(label: string, { name, phone }: Contact, note?: string): DocumentRow {
+  return { label, title: name, details: removeEmptyLines([phone, note]) };
+}
+
+export function toEmbassyRow(embassy: Embassy): DocumentRow {
+  const { name, phone, afterHoursPhone, address, website, provenance, isSaved } = embassy;
+  return {
+    label: 'Embassy',
+    title: name,
+    details: removeEmptyLines([
+      joinDetails([phone, afterHoursPhone && `Out of hours: ${afterHoursPhone}`]),
+      address,
+      website,
+      provenance,
+    ]),
+    status: isSaved ? undefined : 'verify',
+  };
+}
+
+function createMissingRow(label: string): DocumentRow {
+  return { label, title: NOT_IN_DATA_MESSAGE, status: 'verify' };
+}
+
+function toCountryGroup(country: CountryEmergencyPlan): DocumentGroup {
+  const { mainCalls, conflictingCalls, otherCalls, missingServices, caveats, embassy } = country;
+  const rows = [...mainCalls, ...conflictingCalls, ...otherCalls].map(toCallRow);
+  if (missingServices.length > 0)
+    rows.push(createMissingRow(capitalizeFirst(formatList(missingServices))));
+  if (country.citations.length > 0)
+    rows.push({
+      label: '',
+      title: 'About these numbers',
+      details: caveats,
+      citations: country.citations,
+      status: caveats.length > 0 ? 'verify' : undefined,
+    });
+  if (embassy) rows.push(toEmbassyRow(embassy));
+  else if (country.needsEmbassy) rows.push(createMissingRow('Embassy'));
+  return {
+    heading: joinDetails([getCountryName(country.countryCode), country.isLayover && 'Layover']),
+    rows,
+  };
+}
+
+export function listMinistryRows({ trip, context }: RedactedPlan): DocumentRow[] {
+  const { countries } = buildEmergencyPlan(trip, context);
+  const ministries = removeDuplicates(countries.flatMap((country) => country.ministries));
+  return ministries.map(({ country, phone, phoneNote, directoryUrl }) => ({
+    label: 'Foreign ministry',
+    title: getCountryName(country),
+    details: removeEmptyLines([joinDetails([phone, phoneNote]), directoryUrl]),
+  }));
+}
+
+/** The user's own contacts and the insurer. Page one lists them too. */
+export function listContactRows({ trip, context }: RedactedPlan): DocumentRow[] {
+  const { contacts, insurerHotline } = buildEmergencyPlan(trip, context);
+  const { policyRef } = trip.insurance;
+  const rows = contacts.map((contact) => toContactRow('Contact', contact));
+  if (insurerHotline)
+    rows.push(toContactRow('Insurer', insurerHotline, policyRef && `Policy: ${policyRef}`));
+  return rows;
+}
+
+export function listEmergencyGroups(plan: RedactedPlan): DocumentGroup[] {
+  const { countries, airlineHotlines, cardHotlines, medicalCard } = buildEmergencyPlan(
+    plan.trip,
+    plan.context,
+  );
+  return [
+    ...countries.map(toCountryGroup),
+    {
+      heading: 'Contacts and hotlines',
+      rows: [
+        ...listContactRows(plan),
+        ...airlineHotlines.map((contact) => toContactRow('Airline', contact)),
+        ...cardHotlines.map((contact) => toContactRow('Card', contact)),
+        ...listMinistryRows(plan),
+      ],
+    },
+    {
+      heading: 'Medical card',
+      rows: medicalCard
+        .filter(({ label }) => label !== 'Contacts')
+        .map(({ label, lines }) => ({ label, title: lines.join('\n') })),
+    },
+  ];
+}
