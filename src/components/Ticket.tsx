@@ -62,18 +62,27 @@ function DashedLine(): ReactElement {
   );
 }
 
-function StubField({ label, value }: { label: string; value?: string }): ReactElement {
-  return (
-    <View className="shrink">
-      <Text variant="eyebrow">{label}</Text>
-      <Text variant="label">{value || BLANK}</Text>
-    </View>
-  );
-}
-
 function formatTerminal(text: string | undefined): string {
   const name = getTerminalName(text);
   return /^\w{1,2}$/.test(name) ? `Terminal ${name}` : name;
+}
+
+function Stub({ leg }: { leg: Partial<Leg> }): ReactElement {
+  const fields = [
+    { label: 'Leaves', value: formatTerminal(leg.depTerminal) },
+    { label: 'Arrives', value: formatTerminal(leg.arrTerminal) },
+    ...(leg.confirmation ? [{ label: 'Booking', value: leg.confirmation }] : []),
+  ];
+  return (
+    <View className="flex-row flex-wrap justify-between gap-x-3 gap-y-2 px-4 pb-3.5">
+      {fields.map(({ label, value }, index) => (
+        <View key={label} className={`shrink ${index === fields.length - 1 ? 'items-end' : ''}`}>
+          <Text variant="eyebrow">{label}</Text>
+          <Text variant="label">{value || BLANK}</Text>
+        </View>
+      ))}
+    </View>
+  );
 }
 
 interface TicketProps extends PropsWithChildren {
@@ -166,13 +175,7 @@ export function Ticket({ leg, onPress, isCompact, children }: TicketProps): Reac
             <View className={NOTCH_CLASSES} />
           </View>
         ) : null}
-        {hasStub && (
-          <View className="flex-row flex-wrap justify-between gap-x-3 gap-y-2 px-4 pb-3.5">
-            <StubField label="Leaves" value={formatTerminal(leg.depTerminal)} />
-            <StubField label="Arrives" value={formatTerminal(leg.arrTerminal)} />
-            {leg.confirmation ? <StubField label="Booking" value={leg.confirmation} /> : null}
-          </View>
-        )}
+        {hasStub && <Stub leg={leg} />}
         {children}
       </View>
     </View>

@@ -8,9 +8,10 @@ import { DateTimeField } from '../../components/fields/DateTimeField';
 import { FieldRow } from '../../components/fields/FieldRow';
 import { SwitchRow } from '../../components/fields/SwitchRow';
 import { TextField } from '../../components/fields/TextField';
-import { useForm } from '../../components/fields/useForm';
+import { useForm, type FieldBinding } from '../../components/fields/useForm';
 import { FormSheet } from '../../components/layout/FormSheet';
 import { SectionHeading } from '../../components/SectionHeading';
+import { isIsoDate } from '../../model/dates';
 import type { Leg } from '../../model/leg';
 import { formatFlightNumber, parseFlightNumber } from '../../planning/flights/flightNumber';
 import { findDurationProblem } from '../../planning/flights/legTimes';
@@ -20,8 +21,8 @@ import { DurationNotice } from './DurationNotice';
 import { legFormSchema } from './legFormSchema';
 import {
   changeBookingGroup,
-  changeDepartureDate,
   listBookingChoices,
+  shiftArrivalDate,
   toLegFields,
   toLegFormValues,
   type LegFormValues,
@@ -87,8 +88,26 @@ export function LegSheet({
   });
   const { values } = form;
 
+  /** Clears a terminal that was stored for the previous airport, but not one that was just typed. */
+  function bindAirport(
+    name: 'fromAirport' | 'toAirport',
+    terminalName: 'depTerminal' | 'arrTerminal',
+  ): FieldBinding<string> {
+    const hasStoredTerminal =
+      values[name] !== '' && values[terminalName] === initialFormValues[terminalName];
+    return {
+      ...form.bind(name),
+      onChange: (code) =>
+        form.setValues({
+          [name]: code,
+          [terminalName]: hasStoredTerminal && code !== values[name] ? '' : values[terminalName],
+        }),
+    };
+  }
+
   function setDepartureDate(depDate: string): void {
-    form.setValues(isArrivalDateSet ? { depDate } : changeDepartureDate(values, depDate));
+    if (isArrivalDateSet || !isIsoDate(depDate)) form.setValues({ depDate });
+    else form.setValues({ depDate, arrDate: shiftArrivalDate(initialFormValues, depDate) });
   }
 
   function setArrivalDate(arrDate: string): void {
@@ -106,10 +125,8 @@ export function LegSheet({
         autoCorrect={false}
         {...form.bind('flightNo')}
       />
-      <FieldRow>
-        <AirportField allowsUnknownCode label="From" {...form.bind('fromAirport')} />
-        <AirportField allowsUnknownCode label="To" {...form.bind('toAirport')} />
-      </FieldRow>
+      <AirportField allowsUnknownCode label="From" {...bindAirport('fromAirport', 'depTerminal')} />
+      <AirportField allowsUnknownCode label="To" {...bindAirport('toAirport', 'arrTerminal')} />
       <SectionHeading title="Times" hint="Local at each airport, as on your ticket." />
       <FieldRow>
         <DateTimeField

@@ -30,7 +30,11 @@ export function TerminalField({
           keyboardShouldPersistTaps="handled"
           showsHorizontalScrollIndicator={false}
         >
-          <View role="radiogroup" aria-label={`Suggestions: ${label}`} className="flex-row gap-1">
+          <View
+            role="radiogroup"
+            aria-label={`Suggestions: ${label}`}
+            className="flex-row gap-2 pt-1"
+          >
             {terminals.map((terminal) => (
               <Chip
                 key={terminal}

@@ -5,8 +5,8 @@ import {
   countDaysBetween,
   getDatePart,
   getTimePart,
-  isIsoDate,
   joinDateTime,
+  type IsoDate,
 } from '../../model/dates';
 import { FIRST_BOOKING_GROUP, type Leg } from '../../model/leg';
 import { formatFlightNumber, parseFlightNumber } from '../../planning/flights/flightNumber';
@@ -61,17 +61,10 @@ export function toLegFields(values: LegFormValues): Omit<Leg, 'id'> {
   };
 }
 
-/** Moves the arrival date with the departure date, keeping the days between them. */
-export function changeDepartureDate(
-  values: LegFormValues,
-  depDate: string,
-): Partial<LegFormValues> {
-  if (!isIsoDate(depDate)) return { depDate };
-  if (!isIsoDate(values.arrDate)) return { depDate, arrDate: depDate };
-  if (!isIsoDate(values.depDate))
-    return values.arrTime ? { depDate } : { depDate, arrDate: depDate };
-  const dayShift = countDaysBetween(values.depDate, values.arrDate);
-  return { depDate, arrDate: addDays(depDate, dayShift) };
+/** The arrival date for a new `depDate`, with the same days between them as in `initialValues`. */
+export function shiftArrivalDate(initialValues: LegFormValues, depDate: IsoDate): IsoDate {
+  if (!initialValues.depDate) return initialValues.arrDate || depDate;
+  return addDays(depDate, countDaysBetween(initialValues.depDate, initialValues.arrDate));
 }
 
 /** Swaps in the new group's confirmation number, unless the user typed one of their own. */
