@@ -164,6 +164,10 @@ export const TRANSIT_ANNOTATIONS: Record<string, TransitAnnotation[]> = {
       document: 'a transit visa',
       text: 'At Dublin it is valid only for a daytime connection on the same day inside Terminal 2. For any other you enter Ireland.',
     },
+    {
+      effect: 'note',
+      text: 'At Dublin that means a daytime connection on the same day inside Terminal 2. For any other you enter Ireland.',
+    },
   ],
   'sg-96h': [
     {
@@ -189,7 +193,6 @@ export const TRANSIT_ANNOTATIONS: Record<string, TransitAnnotation[]> = {
   sa: [
     {
       effect: 'conditional',
-      document: 'a transit visa',
       maxHours: 12,
       text: 'Advice for British citizens says that a wait of over 12 hours, separate tickets or passing immigration can call for a transit visa.',
     },

@@ -12,7 +12,12 @@ import { findArea, listLayovers, type BorderStop, type Layover } from './layover
 import { listLegFindings } from './legFindings';
 import { isImmigrationPoint, listTimingFindings } from './timingFindings';
 import { listTransferFindings } from './transferFindings';
-import { checkTransit, type TransitCheck, type Traveller } from './transitFindings';
+import {
+  checkTransit,
+  createRepeatTransitFinding,
+  type TransitCheck,
+  type Traveller,
+} from './transitFindings';
 
 export interface CheckedLeg {
   leg: Leg;
@@ -69,7 +74,9 @@ function checkNewTransits(
   for (const stop of listTransitStops(layover, journey)) {
     const { mayNeedVisa, findings } = checkTransit(stop, layover, state.traveller);
     const area = findArea(stop.airport);
-    if (mayNeedVisa && !state.flaggedAreas.has(area)) {
+    if (mayNeedVisa && state.flaggedAreas.has(area)) {
+      result.findings.push(createRepeatTransitFinding(stop.airport, layover.id));
+    } else if (mayNeedVisa) {
       state.flaggedAreas.add(area);
       result.mayNeedVisa = true;
     }

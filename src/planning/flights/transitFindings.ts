@@ -185,6 +185,16 @@ function createNoPassportFinding(airport: Airport): Finding {
   };
 }
 
+export function createRepeatTransitFinding(airport: Airport, layoverId: string): Finding {
+  return {
+    id: `flights:repeatTransit:${layoverId}:${airport.iata}`,
+    status: 'info',
+    origin: 'guidance',
+    title: `You pass through ${getAreaName(airport)} again in ${airport.city}`,
+    reason: 'Check that any visa or authorisation for the earlier connection also covers this one.',
+  };
+}
+
 /** Checks an area that a journey passes through, on the chosen or else the easiest passport. */
 export function checkTransit(
   stop: BorderStop,

@@ -40,11 +40,15 @@ export function joinSentences(...sentences: (string | false | undefined)[]): str
   return sentences.filter(Boolean).join(' ');
 }
 
+function isVisaFree({ entry }: Pick<PassportEntry, 'entry'>): boolean {
+  return entry.category === 'visaFree' && !entry.lapsedOn;
+}
+
 /** The ordinary entry rules of a foreigner, as they apply to a connection. */
 export function applyEntryRules({ nationality, entry }: PassportEntry): TransitRequirement {
   const { category, scheme, lapsedOn, condition, verifyNote, citation } = entry;
   const passport = `your ${getPassportName(nationality)}`;
-  if (category === 'visaFree' && !lapsedOn) {
+  if (isVisaFree({ entry })) {
     const reason = joinSentences(
       `You can enter without a visa on ${passport}.`,
       condition,
@@ -57,7 +61,7 @@ export function applyEntryRules({ nationality, entry }: PassportEntry): TransitR
   if (lapsedOn)
     summary = `The waiver for ${passport} was announced only until ${formatDate(lapsedOn)}.`;
   else if (document)
-    summary = `Entry on ${passport} takes ${document}${scheme ? ` (${scheme})` : ''}.`;
+    summary = `Entry on ${passport} needs ${document}${scheme ? ` (${scheme})` : ''}.`;
   else if (category === 'restricted') summary = `Entry on ${passport} is restricted.`;
   return { outcome: 'mayBeNeeded', reason: joinSentences(summary, verifyNote), citation };
 }
@@ -91,76 +95,78 @@ function getLandsideRequirement(
 }
 
 /** A country's list of who needs an airside visa also decides everyone who is not on it. */
-function checkUnlisted(countryCode: string, nationality: string): TransitRequirement | undefined {
+function checkUnlisted(
+  countryCode: string,
+  passport: PassportEntry,
+): TransitRequirement | undefined {
+  const { nationality } = passport;
   const lists = listTransitRules(countryCode, 'airsideDocument');
   const list =
     lists.find(({ nationalityNotes }) => nationalityNotes?.[nationality]) ?? lists.at(-1);
   if (!list) return undefined;
-  const note = list.nationalityNotes?.[nationality];
+  const doubt = joinSentences(
+    list.nationalityNotes?.[nationality],
+    !isVisaFree(passport) && findTransitRule(countryCode, 'note', nationality)?.text,
+  );
   return {
-    outcome: note ? 'doubtful' : 'notNeeded',
+    outcome: doubt ? 'doubtful' : 'notNeeded',
     reason: joinSentences(
       `Your ${getPassportName(nationality)} is not on the list for ${list.document}. That holds only while you stay airside.`,
-      note,
+      doubt,
     ),
     citation: list.citation,
   };
 }
 
+function describeMissingRule(countryCode: string, passport: PassportEntry): TransitRequirement {
+  const passportName = getPassportName(passport.nationality);
+  const note = findTransitRule(countryCode, 'note', passport.nationality);
+  const advice = isVisaFree(passport)
+    ? `A transit visa is unlikely, because a visit on your ${passportName} needs no visa.`
+    : `Ask the airline whether you can stay airside without a visa on your ${passportName}.`;
+  return { outcome: 'noRule', reason: joinSentences(advice, note?.text), citation: note?.citation };
+}
+
+/** The first kind of rule that matches the country and the nationality decides. */
 function getAirsideRequirement(
-  { airport }: BorderStop,
+  { airport: { countryCode } }: BorderStop,
   passport: PassportEntry,
   { minutes = 0, hasSeparateTickets }: Layover,
 ): TransitRequirement {
   const { nationality } = passport;
-  const findRule = (effect: TransitEffect): TransitRule | undefined =>
-    findTransitRule(airport.countryCode, effect, nationality);
 
-  const documentRule = findRule('airsideDocument');
-  if (documentRule)
-    return {
-      ...applyDocumentRule(documentRule, nationality),
-      exemption: findRule('airsideExemption'),
-    };
+  const documentRule = findTransitRule(countryCode, 'airsideDocument', nationality);
+  if (documentRule) {
+    const exemption = findTransitRule(countryCode, 'airsideExemption', nationality);
+    return { ...applyDocumentRule(documentRule, nationality), exemption };
+  }
 
-  const entry = applyEntryRules(passport);
-  const entryRule = findRule('entryRules');
-  if (entryRule && entry.outcome !== 'mayBeNeeded') return entry;
-  if (entryRule)
+  const entryRule = findTransitRule(countryCode, 'entryRules', nationality);
+  if (entryRule) {
+    const entry = applyEntryRules(passport);
+    if (isVisaFree(passport)) return entry;
     return { ...entry, reason: `${entryRule.text} ${entry.reason}`, citation: entryRule.citation };
+  }
 
-  const conditionalRule = findRule('conditional');
+  const conditionalRule = findTransitRule(countryCode, 'conditional', nationality);
   if (conditionalRule) {
+    if (isVisaFree(passport)) return applyEntryRules(passport);
     const { maxHours = Infinity, text, citation } = conditionalRule;
     const applies = hasSeparateTickets || minutes > maxHours * MINUTES_PER_HOUR;
-    if (entry.outcome !== 'mayBeNeeded') return entry;
     return { outcome: applies ? 'mayBeNeeded' : 'doubtful', reason: text, citation };
   }
 
-  const freeRule = findRule('airsideFree');
+  const freeRule = findTransitRule(countryCode, 'airsideFree', nationality);
   if (freeRule) {
     const { writtenFor = nationality, text, citation } = freeRule;
-    const isReliable = writtenFor === nationality && passport.entry.category !== 'restricted';
     return {
-      outcome: isReliable ? 'notNeeded' : 'doubtful',
-      reason: joinSentences(text, !isReliable && entry.reason),
+      outcome: writtenFor === nationality ? 'notNeeded' : 'doubtful',
+      reason: text,
       citation,
     };
   }
 
-  const note = findRule('note');
-  return (
-    checkUnlisted(airport.countryCode, nationality) ?? {
-      outcome: 'noRule',
-      reason: joinSentences(
-        entry.outcome === 'mayBeNeeded'
-          ? `Ask the airline whether you can stay airside without a visa on your ${getPassportName(nationality)}.`
-          : `A transit visa is unlikely, because a visit on your ${getPassportName(nationality)} needs no visa.`,
-        note?.text,
-      ),
-      citation: note?.citation,
-    }
-  );
+  return checkUnlisted(countryCode, passport) ?? describeMissingRule(countryCode, passport);
 }
 
 export function getTransitRequirement(
@@ -168,7 +174,15 @@ export function getTransitRequirement(
   passport: PassportEntry,
   layover: Layover,
 ): TransitRequirement {
-  return stop.entryCause
-    ? getLandsideRequirement(stop, passport)
-    : getAirsideRequirement(stop, passport, layover);
+  if (stop.entryCause) return getLandsideRequirement(stop, passport);
+  const requirement = getAirsideRequirement(stop, passport, layover);
+  if (passport.entry.category !== 'restricted' || requirement.outcome === 'mayBeNeeded')
+    return requirement;
+  // A general airside rule says nothing about a nationality that the country refuses.
+  const { reason, citation } = applyEntryRules(passport);
+  return {
+    outcome: 'mayBeNeeded',
+    reason: `${reason} That may also rule out changing planes.`,
+    citation,
+  };
 }

@@ -5,7 +5,13 @@ import type { Profile } from '../../model/profile';
 import type { Trip } from '../../model/trip';
 import { findAirport, type Airport } from '../../reference/places/airports';
 import { getEntryCountry } from '../../reference/places/entryAreas';
-import { findHomeboundJourney, isSameCity, listJourneys, type Journey } from './journeys';
+import {
+  findHomeboundJourney,
+  findOutboundJourney,
+  isSameCity,
+  listJourneys,
+  type Journey,
+} from './journeys';
 
 export interface Stay {
   airport: Airport;
@@ -44,7 +50,10 @@ export const listStays = memoizeByIdentity((trip: Trip): Stay[] => {
   const destination = findAirport(trip.destAirport);
   if (!destination || stays.some(({ airport }) => isSameCity(airport.iata, destination.iata)))
     return stays;
-  return [{ airport: destination, startDate: trip.departDate, endDate: trip.returnDate }, ...stays];
+  const stay = { airport: destination, startDate: trip.departDate, endDate: trip.returnDate };
+  // A destination that no flight reaches comes after the place where the way out ends.
+  const index = findOutboundJourney(trip) ? 1 : 0;
+  return [...stays.slice(0, index), stay, ...stays.slice(index)];
 });
 
 export function getOriginCountry(trip: Trip): string {
