@@ -1,22 +1,10 @@
 import { lazy, object, string, type StringSchema } from 'yup';
-import { isIsoDate, isLocalDateTime, joinDateTime } from '../../model/dates';
+import { createDateRule } from '../../components/fields/dateRule';
+import { isLocalDateTime, joinDateTime } from '../../model/dates';
 import { parseFlightNumber } from '../../planning/flights/flightNumber';
 import { describeSkippedTime, findDurationProblem } from '../../planning/flights/legTimes';
 import { findAirport } from '../../reference/places/airports';
 import type { LegFormValues } from './legFormValues';
-
-/** The range of the bundled time-zone table. */
-const YEARS = { min: '2015', max: '2037' };
-
-function createDateRule(requiredMessage: string): StringSchema<string> {
-  return string()
-    .required(requiredMessage)
-    .test(
-      'year-range',
-      `Use a year from ${YEARS.min} to ${YEARS.max}.`,
-      (date) => !date || (isIsoDate(date) && date >= YEARS.min && date <= `${YEARS.max}-12-31`),
-    );
-}
 
 function createTimeRule(
   requiredMessage: string,
@@ -50,13 +38,15 @@ export const legFormSchema = lazy((values: Partial<LegFormValues>) => {
         'Choose a different airport from the one you leave.',
         (code) => !code || code !== fromAirport,
       ),
-    depDate: createDateRule('Choose the day you take off.'),
+    depDate: createDateRule().required('Choose the day you take off.'),
     depTime: createTimeRule('Enter the take-off time.', depLocal, fromAirport),
-    arrDate: createDateRule('Choose the day you land.').test(
-      'after-departure',
-      'The arrival must be after take-off.',
-      () => !findDurationProblem({ fromAirport, toAirport, depLocal, arrLocal })?.isImpossible,
-    ),
+    arrDate: createDateRule()
+      .required('Choose the day you land.')
+      .test(
+        'after-departure',
+        'The arrival must be after take-off.',
+        () => !findDurationProblem({ fromAirport, toAirport, depLocal, arrLocal })?.isImpossible,
+      ),
     arrTime: createTimeRule('Enter the landing time.', arrLocal, toAirport),
   });
 });

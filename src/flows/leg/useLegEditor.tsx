@@ -1,6 +1,7 @@
 import { useCallback, useState, type ReactElement } from 'react';
 import { showToast } from '../../components/feedback/feedbackStore';
 import { removeById, upsertById } from '../../model/collections';
+import type { Direction } from '../../model/leadTimes';
 import type { Leg } from '../../model/leg';
 import type { Trip } from '../../model/trip';
 import {
@@ -10,7 +11,7 @@ import {
 } from '../../planning/flights/flightDates';
 import { hasCheckedBags } from '../../planning/flights/layovers';
 import { updateLegs, type LegsUpdater } from '../../planning/flights/legEdits';
-import { suggestNextLeg, type Direction } from '../../planning/flights/legSuggestions';
+import { suggestNextLeg } from '../../planning/flights/legSuggestions';
 import { useUpdateTrip } from '../../store/hooks';
 import { LegSheet } from './LegSheet';
 

@@ -1,5 +1,5 @@
 import type { Leg, Option } from '../../model/leg';
-import { formatCount } from '../../model/text';
+import { formatCount, joinSentences } from '../../model/text';
 import type { Trip } from '../../model/trip';
 import { applyFlightDates, findDateChange, formatDates } from '../flights/flightDates';
 
@@ -51,9 +51,9 @@ export function chooseOption(trip: Trip, option: Option): Trip {
 /** What `chooseOption` would overwrite, as sentences. Empty when nothing is lost. */
 export function describeReplacement(trip: Trip, option: Option): string {
   const dates = findDateChange({ ...trip, legs: option.legs });
-  const sentences = [];
-  if (trip.legs.length > 0)
-    sentences.push(`It replaces the ${formatCount(trip.legs.length, 'flight')} you have now.`);
-  if (dates) sentences.push(`The trip moves from ${formatDates(trip)} to ${formatDates(dates)}.`);
-  return sentences.join(' ');
+  return joinSentences([
+    trip.legs.length > 0 &&
+      `It replaces the ${formatCount(trip.legs.length, 'flight')} you have now.`,
+    dates && `The trip moves from ${formatDates(trip)} to ${formatDates(dates)}.`,
+  ]);
 }

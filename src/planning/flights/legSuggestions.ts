@@ -1,4 +1,5 @@
 import { getDatePart } from '../../model/dates';
+import type { Direction } from '../../model/leadTimes';
 import type { Leg } from '../../model/leg';
 import type { Trip } from '../../model/trip';
 import {
@@ -7,8 +8,6 @@ import {
   isSameCity,
   listJourneys,
 } from '../route/journeys';
-
-export type Direction = 'outbound' | 'homebound';
 
 function suggestFirstLeg({ originAirport, destAirport, departDate }: Trip): Partial<Leg> {
   return { fromAirport: originAirport, toAirport: destAirport, depLocal: departDate };

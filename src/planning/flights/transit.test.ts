@@ -177,7 +177,7 @@ describe('transit findings', () => {
     const trip = addPermit(viaHeathrow, { kind: 'visa', countryCode: 'CA' });
 
     expect(findFinding(trip, 'exemption')?.title).toBe(
-      'Your Canadian visa may exempt you in London',
+      'Your visa for Canada may exempt you in London',
     );
   });
 
@@ -198,7 +198,7 @@ describe('transit findings', () => {
     });
 
     expect(findFinding(trip, 'transit')?.reason).toContain(
-      'Check that your French residence permit covers',
+      'Check that your residence permit for France covers',
     );
   });
 

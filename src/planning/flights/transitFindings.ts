@@ -1,6 +1,7 @@
 import { getDatePart, type IsoDate } from '../../model/dates';
 import { NOT_IN_DATA_MESSAGE, type Finding, type Status } from '../../model/finding';
 import { isPermitValidOn, type Permit } from '../../model/passport';
+import { joinSentences } from '../../model/text';
 import type { Trip } from '../../model/trip';
 import { getNationalityName, getPassportName } from '../../reference/entry/nationalities';
 import { findOfficialPage } from '../../reference/entry/portals';
@@ -8,6 +9,7 @@ import type { Airport } from '../../reference/places/airports';
 import { getCountryNameInSentence } from '../../reference/places/countries';
 import { getEntryArea, getEntryCountry } from '../../reference/places/entryAreas';
 import { getDifficulty, getEntryRequirement, hasRightOfEntry } from '../documents/entryRequirement';
+import { describePermit } from '../documents/permits';
 import { createRuleFinding } from '../health/ruleFinding';
 import { addConfirmTask, type EstimatedLayover } from './connection';
 import { describeEntry, getAreaName } from './landsideStops';
@@ -15,7 +17,6 @@ import type { BorderStop } from './layovers';
 import {
   applyEntryRules,
   getTransitRequirement,
-  joinSentences,
   TRANSIT_OUTCOMES,
   type PassportEntry,
   type TransitOutcome,
@@ -51,10 +52,6 @@ const STATUSES: Record<TransitOutcome, Status> = {
   noRule: 'verify',
   mayBeNeeded: 'warn',
 };
-
-function describePermit({ countryCode, kind }: Permit): string {
-  return `${getNationalityName(countryCode)} ${kind === 'visa' ? 'visa' : 'residence permit'}`;
-}
 
 /** Leaves out an expired passport, unless there is no other. */
 function listUsableNationalities(
@@ -122,11 +119,11 @@ function createTransitFinding(
   const scope = entryCause ? `landside:${area}` : `airside:${airport.countryCode}`;
   const name = entryCause ? getAreaName(airport) : getCountryNameInSentence(airport.countryCode);
   const permit = permits.find(({ countryCode }) => getEntryArea(countryCode) === area);
-  const reason = joinSentences(
+  const reason = joinSentences([
     entryCause && describeEntry(airport, entryCause),
     requirement.reason,
     requirement.outcome === 'mayBeNeeded' && describeCover(permit, stayAreas.has(area)),
-  );
+  ]);
   const labels = {
     id: `flights:transit:${scope}:${requirement.outcome}`,
     title: `${TITLES[requirement.outcome]} ${name}`,
@@ -153,7 +150,7 @@ function createExemptionFinding(
     title: permit
       ? `Your ${describePermit(permit)} may exempt you in ${airport.city}`
       : `Transit visa exemptions in ${airport.city}`,
-    reason: joinSentences(exemption.text, exemption.nationalityNotes?.[nationality]),
+    reason: joinSentences([exemption.text, exemption.nationalityNotes?.[nationality]]),
   };
 }
 

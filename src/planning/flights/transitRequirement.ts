@@ -1,6 +1,7 @@
 import { formatDate } from '../../model/dateFormat';
 import { MINUTES_PER_HOUR } from '../../model/dates';
 import type { Citation } from '../../model/finding';
+import { joinSentences } from '../../model/text';
 import type { EntryCategory } from '../../reference/entry/entryTerms';
 import { getPassportName } from '../../reference/entry/nationalities';
 import {
@@ -36,10 +37,6 @@ const ENTRY_DOCUMENTS: Partial<Record<EntryCategory, string>> = {
   visa: 'a visa',
 };
 
-export function joinSentences(...sentences: (string | false | undefined)[]): string {
-  return sentences.filter(Boolean).join(' ');
-}
-
 function isVisaFree({ entry }: Pick<PassportEntry, 'entry'>): boolean {
   return entry.category === 'visaFree' && !entry.lapsedOn;
 }
@@ -49,11 +46,11 @@ export function applyEntryRules({ nationality, entry }: PassportEntry): TransitR
   const { category, scheme, lapsedOn, condition, verifyNote, citation } = entry;
   const passport = `your ${getPassportName(nationality)}`;
   if (isVisaFree({ entry })) {
-    const reason = joinSentences(
+    const reason = joinSentences([
       `You can enter without a visa on ${passport}.`,
       condition,
       verifyNote,
-    );
+    ]);
     return { outcome: verifyNote ? 'doubtful' : 'notNeeded', reason, citation };
   }
   const document = ENTRY_DOCUMENTS[category];
@@ -63,17 +60,17 @@ export function applyEntryRules({ nationality, entry }: PassportEntry): TransitR
   else if (document)
     summary = `Entry on ${passport} needs ${document}${scheme ? ` (${scheme})` : ''}.`;
   else if (category === 'restricted') summary = `Entry on ${passport} is restricted.`;
-  return { outcome: 'mayBeNeeded', reason: joinSentences(summary, verifyNote), citation };
+  return { outcome: 'mayBeNeeded', reason: joinSentences([summary, verifyNote]), citation };
 }
 
 function applyDocumentRule(rule: TransitRule, nationality: string): TransitRequirement {
   return {
     outcome: 'mayBeNeeded',
-    reason: joinSentences(
+    reason: joinSentences([
       `On your ${getPassportName(nationality)} you may need ${rule.document}.`,
       rule.text,
       rule.nationalityNotes?.[nationality],
-    ),
+    ]),
     citation: rule.citation,
   };
 }
@@ -104,16 +101,16 @@ function checkUnlisted(
   const list =
     lists.find(({ nationalityNotes }) => nationalityNotes?.[nationality]) ?? lists.at(-1);
   if (!list) return undefined;
-  const doubt = joinSentences(
+  const doubt = joinSentences([
     list.nationalityNotes?.[nationality],
     !isVisaFree(passport) && findTransitRule(countryCode, 'note', nationality)?.text,
-  );
+  ]);
   return {
     outcome: doubt ? 'doubtful' : 'notNeeded',
-    reason: joinSentences(
+    reason: joinSentences([
       `Your ${getPassportName(nationality)} is not on the list for ${list.document}. That holds only while you stay airside.`,
       doubt,
-    ),
+    ]),
     citation: list.citation,
   };
 }
@@ -124,7 +121,11 @@ function describeMissingRule(countryCode: string, passport: PassportEntry): Tran
   const advice = isVisaFree(passport)
     ? `A transit visa is unlikely, because a visit on your ${passportName} needs no visa.`
     : `Ask the airline whether you can stay airside without a visa on your ${passportName}.`;
-  return { outcome: 'noRule', reason: joinSentences(advice, note?.text), citation: note?.citation };
+  return {
+    outcome: 'noRule',
+    reason: joinSentences([advice, note?.text]),
+    citation: note?.citation,
+  };
 }
 
 /** The first kind of rule that matches the country and the nationality decides. */
