@@ -1,14 +1,8 @@
 import type { Page } from '@playwright/test';
-import { buildTrip } from '../../dev/samples/builders';
+import { buildParisWeekend } from '../support/packing';
 import { expect, getButton, getVisibleText, openApp, openSection, test } from './support/app';
 
-const PARIS_WEEKEND = buildTrip({
-  name: 'Paris weekend',
-  destAirport: 'CDG',
-  departDate: '2027-05-16',
-  returnDate: '2027-05-18',
-  luggagePlan: 'carryOnOnly',
-});
+const PARIS_WEEKEND = buildParisWeekend({ luggagePlan: 'carryOnOnly' });
 const DRAG_STEP_COUNT = 12;
 
 async function openPacking(page: Page, today?: string) {

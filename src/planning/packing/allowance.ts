@@ -2,6 +2,7 @@ import type { Finding } from '../../model/finding';
 import type { Leg } from '../../model/leg';
 import { memoizeByIdentity } from '../../model/memoize';
 import { updatePacking, type Bag } from '../../model/packing';
+import { joinSentences } from '../../model/text';
 import type { Trip } from '../../model/trip';
 import { formatBagWeight, formatDimensions, GRAMS_PER_KG, type Units } from '../../model/units';
 import { findCabinBagRule, type CabinBagRule } from '../../reference/packing/cabinBags';
@@ -97,5 +98,5 @@ export function describeCabinAllowance(trip: Trip, units: Units): Finding {
     isFareDependent && 'The cheapest fares may include only a bag that fits under the seat.',
     'This is an estimate, because fares differ.',
   ];
-  return { ...heading, origin: 'rule', citation, reason: sentences.filter(Boolean).join(' ') };
+  return { ...heading, origin: 'rule', citation, reason: joinSentences(sentences) };
 }

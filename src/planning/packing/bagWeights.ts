@@ -6,6 +6,8 @@ import { getAllowanceG, getEmptyWeightG } from './allowance';
 import { buildPackingList, type PackingEntry } from './packingList';
 import { hasCheckedBag } from './tripFacts';
 
+/** A smaller excess would be shown as "0 kg over". */
+export const WEIGHT_TOLERANCE_G = 50;
 /** About what a one-litre bag holds. */
 const MAX_CABIN_LIQUID_COUNT = 9;
 
@@ -43,9 +45,8 @@ export function listBagLoads(trip: Trip, context: PlanContext): BagLoad[] {
   return hasCheckedBag(trip) ? [carry, checked] : [carry];
 }
 
-/** An excess under 50 g would be shown as "0 kg over". */
 export function isOverweight({ excessG }: BagLoad): boolean {
-  return excessG >= 50;
+  return excessG > WEIGHT_TOLERANCE_G;
 }
 
 export function hasTooManyLiquids({ bag, entries }: BagLoad): boolean {

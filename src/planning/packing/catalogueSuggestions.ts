@@ -16,6 +16,8 @@ export interface Suggestion
   reason: string;
 }
 
+export type UnorderedSuggestion = Omit<Suggestion, 'order'>;
+
 /** Returns the terms of the first clause that holds. */
 function findMatchingClause(condition: Condition, facts: TripFacts): string[] | undefined {
   return condition

@@ -55,7 +55,7 @@ function resolveStoredItem(stored: PackingItem, plan: PackingPlan): PackingEntry
   const edits = Object.fromEntries(editedFields.map((field) => [field, stored[field]]));
   const entry = resolveSuggestion(suggestion, plan, { ...edits, order, packed, editedFields });
   if (!packed || entry.qty <= stored.qty) return entry;
-  const reopenedReason = `You packed ${stored.qty}, and the trip now needs ${entry.qty}.`;
+  const reopenedReason = `Reopened because the trip changed: pack ${entry.qty - stored.qty} more.`;
   return { ...entry, packed: false, reopenedReason };
 }
 

@@ -1,7 +1,6 @@
 import { removeDuplicates } from '../../model/collections';
 import { NOT_IN_DATA_MESSAGE, type Finding } from '../../model/finding';
 import type { Profile } from '../../model/profile';
-import { formatList } from '../../model/text';
 import type { Trip } from '../../model/trip';
 import {
   findMainsSupply,
@@ -9,7 +8,7 @@ import {
   type MainsSupply,
   type PlugType,
 } from '../../reference/packing/power';
-import { getCountryNameInSentence } from '../../reference/places/countries';
+import { formatCountryList } from '../../reference/places/countries';
 import { getEntryCountry } from '../../reference/places/entryAreas';
 import { getHomeCountry, listStayCountries } from '../route/stays';
 
@@ -134,9 +133,7 @@ export interface AdapterNeed {
 export function findAdapterNeed(checks: readonly PowerCheck[]): AdapterNeed | undefined {
   const misfits = checks.filter(({ plugFit }) => plugFit !== 'all');
   if (misfits.length === 0) return undefined;
-  const countries = formatList(
-    misfits.map(({ countryCode }) => getCountryNameInSentence(countryCode)),
-  );
+  const countries = formatCountryList(misfits.map(({ countryCode }) => countryCode));
   const verb = misfits.every(({ plugFit }) => plugFit === 'none') ? 'do not' : 'may not all';
   return {
     socketTypes: removeDuplicates(misfits.flatMap(({ supply }) => supply?.plugTypes ?? [])).sort(),

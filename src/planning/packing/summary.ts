@@ -4,21 +4,25 @@ import type { Trip } from '../../model/trip';
 import type { PlanContext } from '../context';
 import { countPacked, isOverweight, listBagLoads } from './bagWeights';
 import { buildPackingList } from './packingList';
-import { describeWeatherChange } from './weatherChange';
+import { findWeatherChange } from './weatherChange';
 
 export function summarizePacking(trip: Trip, context: PlanContext): SectionSummary {
   const entries = buildPackingList(trip, context);
   const packedCount = countPacked(entries);
   const figure = `${packedCount}/${entries.length}`;
 
-  const weatherChange = describeWeatherChange(trip, context);
+  const weatherChange = findWeatherChange(trip, context);
   if (weatherChange) {
     return {
       figure,
-      caption: 'Your list was updated',
+      caption: weatherChange.cause,
       status: 'info',
       badge: 'Weather changed',
-      alert: { status: 'info', title: 'The weather has changed', reason: weatherChange },
+      alert: {
+        status: 'info',
+        title: 'The weather has changed',
+        reason: weatherChange.description,
+      },
     };
   }
 

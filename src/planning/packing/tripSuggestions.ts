@@ -1,56 +1,16 @@
-import { findMostSevere } from '../../model/finding';
 import type { Medication } from '../../model/health';
 import type { Trip } from '../../model/trip';
-import { getCountryName } from '../../reference/places/countries';
 import type { PlanContext } from '../context';
 import { describeQuantityFormula, getMedicationQuantity } from '../health/medicationQuantity';
-import { listYellowFeverFindings } from '../health/yellowFever';
-import { isDomesticTrip } from '../route/stays';
-import type { Suggestion } from './catalogueSuggestions';
+import type { Suggestion, UnorderedSuggestion } from './catalogueSuggestions';
+import { listDocumentSuggestions } from './documentSuggestions';
 import { findAdapterNeed, type PowerCheck } from './power';
 
 export const MEDICATION_ID_PREFIX = 'medication:';
 
-const WEIGHTS_G = { passport: 40, paper: 10, dose: 2, adapter: 80 };
-
-type UnorderedSuggestion = Omit<Suggestion, 'order'>;
-
-function createDocument(
-  fields: Pick<Suggestion, 'id' | 'name' | 'reason' | 'note'>,
-  unitWeightG: number = WEIGHTS_G.paper,
-): UnorderedSuggestion {
-  return { ...fields, category: 'documents', qty: 1, unitWeightG, placement: 'cabinOnly' };
-}
-
-function listIdentityDocuments(trip: Trip): UnorderedSuggestion[] {
-  if (isDomesticTrip(trip)) {
-    const reason = 'Airlines and airports may ask for it on a domestic flight.';
-    return [createDocument({ id: 'document:photo-id', name: 'Photo ID', reason })];
-  }
-  const reason = 'You are going abroad.';
-  if (trip.passports.length < 2)
-    return [
-      createDocument({ id: 'document:passport', name: 'Passport', reason }, WEIGHTS_G.passport),
-    ];
-  return trip.passports.map(({ nationality }, index) =>
-    createDocument(
-      {
-        id: index === 0 ? 'document:passport' : 'document:second-passport',
-        name: `Passport (${getCountryName(nationality)})`,
-        reason,
-        note: 'Carry both. Documents says which to show where.',
-      },
-      WEIGHTS_G.passport,
-    ),
-  );
-}
-
-function listCertificates(trip: Trip, context: PlanContext): UnorderedSuggestion[] {
-  const finding = findMostSevere(listYellowFeverFindings(trip, context));
-  if (!finding?.task) return [];
-  const name = 'Yellow fever certificate';
-  return [createDocument({ id: 'document:yellow-fever', name, reason: `${finding.title}.` })];
-}
+const FIRST_ORDER = -1000;
+const DOSE_WEIGHT_G = 2;
+const ADAPTER_WEIGHT_G = 80;
 
 function suggestMedication(trip: Trip, medication: Medication): UnorderedSuggestion {
   const doseCount = getMedicationQuantity(trip, medication);
@@ -59,7 +19,7 @@ function suggestMedication(trip: Trip, medication: Medication): UnorderedSuggest
     name: medication.name,
     category: 'health',
     qty: doseCount ?? 0,
-    unitWeightG: WEIGHTS_G.dose,
+    unitWeightG: DOSE_WEIGHT_G,
     placement: 'cabinOnly',
     reason:
       doseCount === undefined
@@ -81,7 +41,7 @@ function listAdapters(powerChecks: readonly PowerCheck[]): UnorderedSuggestion[]
       name: isUniversal ? 'Universal plug adapter' : `Plug adapter (type ${socketTypes.join('/')})`,
       category: 'electronics',
       qty: 1,
-      unitWeightG: WEIGHTS_G.adapter,
+      unitWeightG: ADAPTER_WEIGHT_G,
       placement: 'cabin',
       reason,
     },
@@ -94,10 +54,13 @@ export function listTripSuggestions(
   context: PlanContext,
   powerChecks: readonly PowerCheck[],
 ): Suggestion[] {
-  return [
-    ...listIdentityDocuments(trip),
-    ...listCertificates(trip, context),
-    ...trip.medications.map((medication) => suggestMedication(trip, medication)),
-    ...listAdapters(powerChecks),
-  ].map((suggestion, index, suggestions) => ({ ...suggestion, order: index - suggestions.length }));
+  const groups = [
+    listDocumentSuggestions(trip, context),
+    trip.medications.map((medication) => suggestMedication(trip, medication)),
+    listAdapters(powerChecks),
+  ];
+  // Each group is numbered on its own, so that a new medicine does not renumber the documents.
+  return groups.flatMap((group) =>
+    group.map((suggestion, index) => ({ ...suggestion, order: FIRST_ORDER + index })),
+  );
 }

@@ -44,11 +44,15 @@ function describeEffect(verb: string, items: readonly Suggestion[]): string[] {
   return names.length > 0 ? [`${verb} ${formatList(names)}`] : [];
 }
 
-/**
- * "Rain now likely on Tuesday: added a rain jacket". Undefined unless refreshes have changed the
- * list since the user last dismissed the banner.
- */
-export const describeWeatherChange = memoizePlan((trip, context): string | undefined => {
+export interface WeatherChange {
+  /** "Rain now likely on Tuesday" */
+  cause: string;
+  /** "Rain now likely on Tuesday: added a rain jacket" */
+  description: string;
+}
+
+/** Undefined unless refreshes have changed the list since the user last dismissed the banner. */
+export const findWeatherChange = memoizePlan((trip, context): WeatherChange | undefined => {
   const { suggestions, conditions, lastSeen } = getPackingPlan(trip, context);
   if (!lastSeen) return undefined;
   const entries = buildPackingList(trip, context);
@@ -70,5 +74,6 @@ export const describeWeatherChange = memoizePlan((trip, context): string | undef
     ...describeEffect('changed the number of', recounted),
   ];
   if (effects.length === 0) return undefined;
-  return `${describeCause(lastSeen.conditions, conditions)}: ${effects.join('; ')}`;
+  const cause = describeCause(lastSeen.conditions, conditions);
+  return { cause, description: `${cause}: ${effects.join('; ')}` };
 });

@@ -1,6 +1,6 @@
 import { BAG_LABELS, getOtherBag } from '../../model/packing';
-import { formatList } from '../../model/text';
-import { getEntryWeightG, type BagLoad } from './bagWeights';
+import { formatList, joinSentences } from '../../model/text';
+import { getEntryWeightG, WEIGHT_TOLERANCE_G, type BagLoad } from './bagWeights';
 import { formatNameInSentence } from './itemNames';
 import type { PackingEntry } from './packingList';
 
@@ -34,7 +34,7 @@ export function adviseOnWeight(load: BagLoad, otherLoad: BagLoad | undefined): W
   const heaviestFirst = load.entries
     .filter((entry) => getEntryWeightG(entry) > 0)
     .sort((left, right) => getEntryWeightG(right) - getEntryWeightG(left));
-  let excessG = load.excessG;
+  let excessG = load.excessG - WEIGHT_TOLERANCE_G;
   let spareG = otherLoad ? -otherLoad.excessG : 0;
 
   for (const entry of heaviestFirst.filter(canLeaveBag)) {
@@ -94,5 +94,5 @@ export function describeWeightAdvice({
     toReconsider.length > 0 &&
       `You will ${firstMoved || toWear.length > 0 ? 'still ' : ''}need to take less or buy more allowance. Heaviest: ${formatNames(toReconsider)}.`,
   ];
-  return sentences.filter(Boolean).join(' ');
+  return joinSentences(sentences);
 }

@@ -11,6 +11,7 @@ import { FormSheet } from '../../../components/layout/FormSheet';
 import { Notice } from '../../../components/Notice';
 import { Text } from '../../../components/Text';
 import { BAG_LABELS, BAGS, CATEGORY_LABELS, PACKING_CATEGORIES } from '../../../model/packing';
+import { joinSentences } from '../../../model/text';
 import { ITEM_WEIGHT_UNITS } from '../../../model/units';
 import type { ItemDetails } from '../../../planning/packing/itemEdits';
 import type { PackingEntry } from '../../../planning/packing/packingList';
@@ -77,7 +78,7 @@ export function ItemSheet({
         <Notice
           status="info"
           title="Why it is on your list"
-          reason={note ? `${reason} ${note}` : reason}
+          reason={joinSentences([reason, note])}
         />
       )}
       {item.source !== 'auto' && <TextField label="Item name" {...form.bind('name')} />}

@@ -10,7 +10,7 @@ import type { Trip } from '../../../model/trip';
 import { countPacked, listBagLoads } from '../../../planning/packing/bagWeights';
 import { buildPackingList } from '../../../planning/packing/packingList';
 import { getPackingPlan } from '../../../planning/packing/packingPlan';
-import { describeWeatherChange } from '../../../planning/packing/weatherChange';
+import { findWeatherChange } from '../../../planning/packing/weatherChange';
 import { ASSUMED_ONE_WAY_DAYS, isTripLengthAssumed } from '../../../planning/route/tripDates';
 import { dismissWeatherChange } from '../../../planning/weather/snapshots';
 import { useUpdateTrip } from '../../../store/hooks';
@@ -35,7 +35,7 @@ export function PackingHeader({
   const context = usePlanContext();
   const updateTrip = useUpdateTrip(trip.id);
   const { weather, weatherRequest } = getPackingPlan(trip, context);
-  const weatherChange = describeWeatherChange(trip, context);
+  const weatherChange = findWeatherChange(trip, context);
   const loads = listBagLoads(trip, context);
   const entries = buildPackingList(trip, context);
   const packedCount = countPacked(entries);
@@ -51,7 +51,7 @@ export function PackingHeader({
           status="info"
           icon="partly-sunny"
           title="The weather has changed"
-          reason={weatherChange}
+          reason={weatherChange.description}
           action={{ label: 'Got it', onPress: () => updateTrip(dismissWeatherChange) }}
         />
       )}

@@ -6,6 +6,7 @@ import { IconButton } from '../../../components/IconButton';
 import { openLink } from '../../../components/openLink';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
+import { joinSentences } from '../../../model/text';
 import type { TripWeather, WeatherRequest } from '../../../planning/weather/tripWeather';
 import { useIsOffline } from '../../../services/connectivity';
 import { useServices } from '../../../services/services';
@@ -66,7 +67,7 @@ export const WeatherCard = memo(function WeatherCard({
               </Text>
             )}
             <Text variant="caption" aria-live="polite">
-              {`${describeRefreshStatus()} ${describeWeatherSources(weather, units)}`.trim()}
+              {joinSentences([describeRefreshStatus(), describeWeatherSources(weather, units)])}
             </Text>
           </View>
           {isAvailable && fetchWeather && (
