@@ -5,7 +5,7 @@ const colors = PALETTES.light;
 
 /** Uses the system's fonts, which cover every script that the user can type. */
 export const PRINT_STYLES = `
-@page { margin: ${PAGE_MARGIN}pt; }
+@page { margin: ${PAGE_MARGIN}pt; @bottom-right { content: counter(page); font: 8pt sans-serif; color: ${colors.muted}; } }
 * { box-sizing: border-box; margin: 0; }
 html { -webkit-print-color-adjust: exact; print-color-adjust: exact; -webkit-text-size-adjust: none; }
 body { font: 9.5pt/1.38 -apple-system, Roboto, "Segoe UI", "Noto Sans", sans-serif; color: ${colors.body}; overflow-wrap: anywhere; }
@@ -17,13 +17,13 @@ h3 { padding: 11pt 0 3pt; font-size: 10.5pt; color: ${colors.primary}; }
 a { color: ${colors.primary}; text-decoration: none; }
 footer { padding-top: 12pt; }
 footer, .source { font-size: 8pt; color: ${colors.muted}; }
-main { page-break-before: always; }
-main > section:first-child h2 { margin-top: 0; }
+main, .new-page { page-break-before: always; }
+main > section:first-child h2, .new-page h2 { margin-top: 0; }
 .unbroken { page-break-inside: avoid; }
 .row { display: flex; align-items: flex-start; padding: 4pt 0; border-bottom: 0.5pt solid ${colors.edge}; }
 .columns { display: flex; }
 .columns .row { width: 33.33%; padding-right: 8pt; }
-.label { flex: none; width: 92pt; padding-right: 8pt; font-weight: 600; color: ${colors.navy}; }
+.label { flex: none; width: 108pt; padding-right: 8pt; font-weight: 600; color: ${colors.navy}; }
 .content { flex: 1; min-width: 0; }
 .title { font-weight: 600; color: ${colors.title}; }
 .columns .title { font-weight: 400; }

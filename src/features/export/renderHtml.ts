@@ -45,7 +45,7 @@ function renderRow({
     isChecked === undefined ? '' : `<div class="box ${isChecked ? 'checked' : ''}"></div>`,
     label === undefined ? '' : renderText(label, 'label'),
     '<div class="content">',
-    renderText(title, 'title'),
+    title ? renderText(title, 'title') : '',
     ...details.map((detail) => renderText(detail)),
     ...citations.map(renderCitation),
     '</div>',
@@ -70,10 +70,10 @@ function renderGroup({ heading, rows, isCompact }: DocumentGroup, titleHtml: str
     .join('');
 }
 
-function renderSection({ title, groups }: DocumentSection): string {
+function renderSection({ title, groups, startsNewPage }: DocumentSection): string {
   const titleHtml = `<h2>${escapeHtml(title)}</h2>`;
   const content = groups.map((group, index) => renderGroup(group, index === 0 ? titleHtml : ''));
-  return `<section>${content.join('')}</section>`;
+  return `<section class="${startsNewPage ? 'new-page' : ''}">${content.join('')}</section>`;
 }
 
 export function renderHtml(document: PlanDocument): string {

@@ -4,7 +4,7 @@ import type { Citation, Finding, Status } from '../../model/finding';
 export interface DocumentRow {
   /** The narrow first column: a date, a time or the name of a fact. */
   label?: string;
-  title: string;
+  title?: string;
   details?: string[];
   status?: Status;
   /** Defined only for a row that has a tick box. */
@@ -22,6 +22,7 @@ export interface DocumentGroup {
 export interface DocumentSection {
   title: string;
   groups: DocumentGroup[];
+  startsNewPage?: boolean;
 }
 
 /** The one model from which both the preview and the PDF are rendered. */
@@ -40,6 +41,17 @@ export function removeEmptyLines(lines: readonly (string | false | undefined)[])
   return lines.filter((line): line is string => Boolean(line));
 }
 
-export function toFindingRow({ status, title, reason, citation }: Finding): DocumentRow {
-  return { status, title, details: removeEmptyLines([reason]), citations: citation && [citation] };
+export function toFindingRow({
+  status,
+  title,
+  reason,
+  link,
+  origin,
+  citation,
+}: Finding): DocumentRow {
+  const details = removeEmptyLines([
+    origin === 'guidance' && reason ? `General guidance: ${reason}` : reason,
+    link && link.url !== citation?.sourceUrl && `${link.label}: ${link.url}`,
+  ]);
+  return { status, title, details, citations: citation && [citation] };
 }

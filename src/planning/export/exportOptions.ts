@@ -3,6 +3,7 @@ import { formatList } from '../../model/text';
 /** The parts that follow page one, in order. */
 export const EXPORT_SECTION_TITLES = {
   itinerary: 'Itinerary',
+  documents: 'Documents',
   connections: 'Connections',
   departureDay: 'Departure day',
   tasks: 'Tasks',
@@ -10,6 +11,7 @@ export const EXPORT_SECTION_TITLES = {
   health: 'Insurance & health',
   money: 'Money',
   emergency: 'Emergency card',
+  playbooks: 'If something goes wrong',
 } as const;
 export type ExportSection = keyof typeof EXPORT_SECTION_TITLES;
 export const EXPORT_SECTIONS = Object.keys(EXPORT_SECTION_TITLES) as ExportSection[];

@@ -15,8 +15,8 @@ import {
   type ExportSection,
 } from './exportOptions';
 import type { RedactedPlan } from './redactPlan';
-import { listConnectionGroups, listHealthGroups } from './sections/checks';
-import { listEmergencyGroups } from './sections/emergency';
+import { listConnectionGroups, listDocumentGroups, listHealthGroups } from './sections/checks';
+import { listEmergencyGroups, listPlaybookGroups } from './sections/emergency';
 import { listDepartureGroups, listItineraryGroups } from './sections/itinerary';
 import { listMoneyGroups, listPackingGroups, listTaskGroups } from './sections/preparation';
 import { listSummaryGroups } from './sections/summary';
@@ -25,6 +25,7 @@ type GroupBuilder = (plan: RedactedPlan, units: Units) => DocumentGroup[];
 
 const GROUP_BUILDERS: Record<ExportSection, GroupBuilder> = {
   itinerary: listItineraryGroups,
+  documents: listDocumentGroups,
   connections: listConnectionGroups,
   departureDay: listDepartureGroups,
   tasks: listTaskGroups,
@@ -32,6 +33,7 @@ const GROUP_BUILDERS: Record<ExportSection, GroupBuilder> = {
   health: listHealthGroups,
   money: listMoneyGroups,
   emergency: listEmergencyGroups,
+  playbooks: listPlaybookGroups,
 };
 
 /** "London to Tokyo (Japan) and Seoul (South Korea)" */
@@ -69,6 +71,8 @@ export function buildPlanDocument(
     sections: EXPORT_SECTIONS.filter((section) => sections.includes(section))
       .map((section) => ({
         title: EXPORT_SECTION_TITLES[section],
+        // The card can then be printed and carried on its own.
+        startsNewPage: section === 'emergency',
         groups: GROUP_BUILDERS[section](plan, units).filter(({ rows }) => rows.length > 0),
       }))
       .filter(({ groups }) => groups.length > 0),

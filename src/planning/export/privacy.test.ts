@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { buildPassport } from '../../../dev/samples/builders';
+import { buildPassport, buildTrip } from '../../../dev/samples/builders';
 import { buildBookedTrip, HOTEL, TOUR } from '../../../test/support/bookedTrip';
 import { buildContext } from '../../../test/support/planContext';
 import { addDays } from '../../model/dates';
@@ -7,6 +7,7 @@ import type { PackingItem } from '../../model/packing';
 import { EMPTY_PROFILE } from '../../model/profile';
 import type { Task } from '../../model/task';
 import type { Trip } from '../../model/trip';
+import { listDocumentFindings } from '../documents/findings';
 import { buildPackingList } from '../packing/packingList';
 import { setTaskDone } from '../timeline/taskState';
 import { buildTimeline } from '../timeline/timeline';
@@ -118,6 +119,7 @@ describe('private details', () => {
         const expected = includedDetails.flatMap((detail) => SECRETS[detail]);
         expect(listExportedSecrets(trip, includedDetails)).toEqual(expected);
       }),
+      { ignoreEqualValues: true },
     );
   });
 
@@ -146,16 +148,31 @@ describe('passport dates', () => {
     ['a visa', 'JFK', 'IN', '2017-09-29', '2027-09-29'],
     ['a domestic trip', 'EDI', 'GB', '2016-11-29', '2026-11-29'],
   ])('never show for %s', (_case, destAirport, nationality, issueDate, expiryDate) => {
-    const [original, shifted] = [0, 5].map((dayCount) => {
-      const passport = buildPassport({
-        nationality,
-        issueDate: addDays(issueDate, dayCount),
-        expiryDate: addDays(expiryDate, dayCount),
+    for (const type of ['return', 'oneWay'] as const) {
+      const [original, shifted] = [0, 5].map((dayCount) => {
+        const passport = buildPassport({
+          nationality,
+          issueDate: addDays(issueDate, dayCount),
+          expiryDate: addDays(expiryDate, dayCount),
+        });
+        return exportText(buildTrip({ type, destAirport, passports: [passport] }), PRIVATE_DETAILS);
       });
-      const trip = buildBookedTrip({ destAirport, legs: [], passports: [passport] });
-      return exportText(trip, PRIVATE_DETAILS);
-    });
-    expect(shifted).toBe(original);
+      expect(shifted).toBe(original);
+    }
+  });
+
+  test('the verdict of a check stays', () => {
+    const trip = buildTrip({ passports: [buildPassport({ expiryDate: '2027-10-29' })] });
+    expect(exportText(trip, [])).toContain('less than six months to spare');
+  });
+
+  test('dates that do not come from a passport stay', () => {
+    const trip = buildTrip({ destAirport: 'BKK' });
+    const arrivalCard = listDocumentFindings(trip, CONTEXT).find(({ title }) =>
+      /Arrival Card/i.test(title),
+    );
+    expect(arrivalCard?.reason).toMatch(/7 Jun/);
+    expect(exportText(trip, [])).toContain(arrivalCard?.reason);
   });
 });
 

@@ -1,18 +1,11 @@
-import { formatDate } from '../../model/dateFormat';
-import { addMonths } from '../../model/dates';
 import type { MedicalCard } from '../../model/emergency';
 import type { Medication } from '../../model/health';
 import { normalizeText } from '../../model/text';
-import type { Trip } from '../../model/trip';
 import { matchSubstances } from '../../reference/health/substances';
 
 export type TextFilter = (text: string) => string;
 
 const MASK = '•••';
-
-const FORMATTED_DATES = /\b\d{1,2} [A-Z][a-z]{2} \d{4}\b/g;
-/** The ten-year rule names the tenth anniversary, which gives the date of issue away. */
-const TEN_YEARS_IN_MONTHS = 120;
 
 /** Anything shorter would also match inside ordinary words and house numbers. */
 const MIN_REFERENCE_LENGTH = 4;
@@ -65,17 +58,4 @@ export function createMedicalDetector(
     const paddedText = ` ${normalizeText(text)} `;
     return terms.some((term) => paddedText.includes(term)) || matchSubstances(text).length > 0;
   };
-}
-
-/** Returns a function that masks passport and permit dates in the text of a finding or a task. */
-export function createPassportDateMasker({ passports, documents }: Trip): TextFilter {
-  const dates = [
-    ...passports.flatMap(({ issueDate, expiryDate }) => [
-      issueDate,
-      expiryDate,
-      addMonths(issueDate, TEN_YEARS_IN_MONTHS),
-    ]),
-    ...documents.permits.flatMap(({ expiryDate }) => expiryDate ?? []),
-  ].map(formatDate);
-  return (text) => text.replace(FORMATTED_DATES, (date) => (dates.includes(date) ? MASK : date));
 }

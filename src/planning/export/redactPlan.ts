@@ -6,12 +6,8 @@ import type { PlanContext } from '../context';
 import { MEDICATION_ID_PREFIX } from '../packing/tripSuggestions';
 import { buildTimeline, type TimelineTask } from '../timeline/timeline';
 import { PRIVATE_DETAILS, type PrivateDetail } from './exportOptions';
-import {
-  createMedicalDetector,
-  createPassportDateMasker,
-  createReferenceMasker,
-  type TextFilter,
-} from './privateText';
+import { getPassportDateFilter } from './passportDates';
+import { createMedicalDetector, createReferenceMasker, type TextFilter } from './privateText';
 
 const PRESCRIPTIONS_ITEM_ID = 'prescriptions-or-doctors-letter';
 
@@ -135,10 +131,10 @@ export function redactPlan(
 
   // Redaction can change a task's inputs and so reopen it. The ticks come from the full trip.
   const fullTasks = new Map(buildTimeline(fullTrip, fullContext).map((task) => [task.id, task]));
-  const maskDates = createPassportDateMasker(trip);
+  const removePassportDates = getPassportDateFilter(trip, context);
   const tasks = buildTimeline(trip, context).map((task) => {
     const { done, isLate } = fullTasks.get(task.id) ?? task;
-    return { ...task, done, isLate, title: maskDates(task.title), reason: maskDates(task.reason) };
+    return { ...task, done, isLate, reason: removePassportDates(task.reason) };
   });
   return { trip, context, tasks, excludedDetails };
 }

@@ -45,9 +45,11 @@ function Row({ row }: { row: DocumentRow }): ReactElement {
         )}
         <View className="flex-1 gap-0.5">
           {status && <StatusBadge status={status} />}
-          <Text variant="badge" tone="title" className="pt-px">
-            {title}
-          </Text>
+          {title ? (
+            <Text variant="badge" tone="title" className="pt-px">
+              {title}
+            </Text>
+          ) : null}
           {details.length > 0 && (
             <Text variant="caption" tone="body">
               {details.join('\n')}

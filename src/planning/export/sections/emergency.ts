@@ -2,10 +2,12 @@ import { removeDuplicates } from '../../../model/collections';
 import type { Contact } from '../../../model/emergency';
 import { NOT_IN_DATA_MESSAGE } from '../../../model/finding';
 import { capitalizeFirst, formatList } from '../../../model/text';
-import { getCountryName } from '../../../reference/places/countries';
+import { getCountryName, getCountryNameInSentence } from '../../../reference/places/countries';
 import type { Embassy } from '../../emergency/embassies';
 import { buildEmergencyPlan, type CountryEmergencyPlan } from '../../emergency/emergencyPlan';
 import type { EmergencyCall } from '../../emergency/localNumbers';
+import { listEmergencyLocations } from '../../emergency/locations';
+import { buildPlaybooks } from '../../emergency/playbooks';
 import { joinDetails } from '../../itinerary/entryText';
 import { removeEmptyLines, type DocumentGroup, type DocumentRow } from '../documentModel';
 import type { RedactedPlan } from '../redactPlan';
@@ -19,7 +21,6 @@ function toCallRow({ label, phone, condition, isDisputed }: EmergencyCall): Docu
   };
 }
 
-/** The number has its own line, because beside a right-to-left name its groups would reverse. */
 function toContactRow(label: string, { name, phone }: Contact, note?: string): DocumentRow {
   return { label, title: name, details: removeEmptyLines([phone, note]) };
 }
@@ -107,4 +108,22 @@ export function listEmergencyGroups(plan: RedactedPlan): DocumentGroup[] {
         .map(({ label, lines }) => ({ label, title: lines.join('\n') })),
     },
   ];
+}
+
+/** The left-to-right mark keeps the digits in order beside a right-to-left name. */
+function formatCall({ name, phone }: Omit<Contact, 'id'>): string {
+  return `\u200e${phone} · ${name}`;
+}
+
+/** Printed once, with the numbers of the current or first country. */
+export function listPlaybookGroups({ trip, context }: RedactedPlan): DocumentGroup[] {
+  const [location, ...otherLocations] = listEmergencyLocations(trip, context);
+  const scope =
+    otherLocations.length > 0 && `numbers for ${getCountryNameInSentence(location.countryCode)}`;
+  return buildPlaybooks(trip, context, location).map(({ title, steps }) => ({
+    heading: joinDetails([title, scope]),
+    rows: steps.map(({ text, calls = [] }, index) => ({
+      details: [`${index + 1}. ${text}`, ...calls.map(formatCall)],
+    })),
+  }));
 }

@@ -6,7 +6,7 @@ import { formatBagWeight, type Units } from '../../../model/units';
 import { getCountryName } from '../../../reference/places/countries';
 import { listMoneyFacts } from '../../money/facts';
 import { listBagLoads, type BagLoad } from '../../packing/bagWeights';
-import { formatQuantity } from '../../packing/packingList';
+import { formatQuantity, type PackingEntry } from '../../packing/packingList';
 import { getPackingPlan } from '../../packing/packingPlan';
 import { PLUG_ADVICE, VOLTAGE_ADVICE, type PowerCheck } from '../../packing/power';
 import { MILESTONE_LABELS } from '../../timeline/milestones';
@@ -25,15 +25,17 @@ export function listTaskGroups({ tasks }: RedactedPlan): DocumentGroup[] {
   }));
 }
 
+function toPackingRow(entry: PackingEntry): DocumentRow {
+  const quantity = formatQuantity(entry);
+  return { isChecked: entry.packed, title: quantity ? `${entry.name} (${quantity})` : entry.name };
+}
+
 function toBagGroup({ bag, entries, totalG, allowanceG }: BagLoad, units: Units): DocumentGroup {
   const weight = `${formatBagWeight(totalG, units)} of ${formatBagWeight(allowanceG, units)}`;
   return {
     heading: `${BAG_LABELS[bag]} · about ${weight}`,
     isCompact: true,
-    rows: entries.map((entry) => ({
-      isChecked: entry.packed,
-      title: `${entry.name} ${formatQuantity(entry) ?? ''}`.trim(),
-    })),
+    rows: entries.map(toPackingRow),
   };
 }
 
