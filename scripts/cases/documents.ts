@@ -3,10 +3,12 @@ import type { IsoDate } from '../../src/model/dates';
 import { EMPTY_PROFILE } from '../../src/model/profile';
 import { normalizeText } from '../../src/model/text';
 import type { Trip } from '../../src/model/trip';
-import type { BorderPlan } from '../../src/planning/documents/borderPlan';
 import { planDocuments } from '../../src/planning/documents/documentPlan';
 import { findHomeEntry } from '../../src/planning/documents/homeChecks';
-import type { PassportStatus } from '../../src/planning/documents/passportChecks';
+import {
+  getPassportStatus,
+  type PassportStatus,
+} from '../../src/planning/documents/passportChecks';
 import type { EntryCategory } from '../../src/reference/entry/entryTerms';
 import { findAirport, type Airport } from '../../src/reference/places/airports';
 import { compareField, type CaseSuite, type WorkedCase } from './caseSuite';
@@ -60,12 +62,15 @@ function matchesScheme(expected: string, label: string): boolean {
   );
 }
 
-function getOutcome(trip: Trip, destination: BorderPlan | undefined): DocumentCase['expect'] {
+function getOutcome(trip: Trip): DocumentCase['expect'] {
+  const context = { today: trip.departDate, profile: EMPTY_PROFILE, savedTrips: [] };
+  const { borders, findings } = planDocuments(trip, context);
+  const [destination] = borders;
   if (!destination) {
     // A domestic trip has no border, so its answer is the user's standing in that country.
     const home = findHomeEntry(trip);
     return {
-      passport: 'pass',
+      passport: getPassportStatus(findings),
       entry: home?.requirement.category,
       arrivalCard: false,
       usePassport: home?.passport.nationality,
@@ -82,14 +87,8 @@ function getOutcome(trip: Trip, destination: BorderPlan | undefined): DocumentCa
 }
 
 function checkCase(workedCase: DocumentCase): string[] {
-  const trip = createCaseTrip(workedCase);
-  const { borders } = planDocuments(trip, {
-    today: trip.departDate,
-    profile: EMPTY_PROFILE,
-    savedTrips: [],
-  });
   const expected = workedCase.expect;
-  const actual = getOutcome(trip, borders[0]);
+  const actual = getOutcome(createCaseTrip(workedCase));
   if (matchesScheme(expected.scheme ?? '', actual.scheme ?? '')) actual.scheme = expected.scheme;
   const fields = Object.keys(expected) as (keyof typeof expected)[];
   return fields.flatMap((field) => compareField(field, expected[field], actual[field]));

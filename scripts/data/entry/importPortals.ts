@@ -22,11 +22,13 @@ const KINDS: Record<string, PortalKind> = {
   'visa-info': 'visaInfo',
 };
 
+/** An empty name leaves the generic "travel authorisation". */
 const SCHEME_NAMES: Record<string, string> = {
   'ETA (subclass 601)': 'Australian ETA',
   'eVisitor (subclass 651)': 'eVisitor',
   'Mozambique ETA and eVisa': 'Mozambique ETA',
   'Saudi ETA (British passports)': 'Saudi ETA',
+  'Seychelles travel authorisation': '',
   'Suriname entry fee': 'Suriname tourist card',
 };
 
@@ -61,7 +63,7 @@ export function importPortals(sourceDirectory: string): void {
       area: row.country,
       kind,
       url: row.url,
-      scheme: kind === 'authorisation' ? (SCHEME_NAMES[row.name] ?? row.name) : undefined,
+      scheme: (kind === 'authorisation' && (SCHEME_NAMES[row.name] ?? row.name)) || undefined,
       timing: kind === 'visaInfo' ? undefined : TIMINGS[row.country],
       isContractor: CONTRACTOR_URL.test(row.url) || undefined,
     };

@@ -12,6 +12,8 @@ export type QuickFacts = Partial<Record<'passport validity' | 'blank passport pa
 
 const VALID_FOR_STAY: PassportValidity = ['exit', 0, 'day'];
 
+const NUMBER_WORDS: Record<string, number> = { one: 1, two: 2, three: 3 };
+
 /** Model-labelled: facts in the UK advice that the table lacks, by destination. */
 const UK_ADDITIONS: Record<string, PassportFacts> = {
   DO: { validUntil: '2026-12-31' },
@@ -51,9 +53,10 @@ export function parseQuickFacts(facts: QuickFacts): PassportFacts {
   const validityText = facts['passport validity'] ?? '';
   const isValidForStay =
     /stay|entry|enter/i.test(validityText) && !/month|days/i.test(validityText);
-  const pageCountText = /\b(two|three|[23])\b/i.exec(facts['blank passport pages'] ?? '')?.[1];
+  const pagesText = facts['blank passport pages'] ?? '';
+  const pageCount = /\b(one|two|three|[123])\b/.exec(pagesText.toLowerCase())?.[1];
   return {
     validity: isValidForStay ? VALID_FOR_STAY : undefined,
-    ...(pageCountText && { blankPages: /two|2/i.test(pageCountText) ? 2 : 3 }),
+    blankPages: pageCount ? (NUMBER_WORDS[pageCount] ?? Number(pageCount)) : undefined,
   };
 }

@@ -7,7 +7,11 @@ import {
   type EntryCategory,
   type EntryTerms,
 } from '../../../src/reference/entry/entryTerms';
-import { findMatrixTerms, listPassportCountries } from '../../../src/reference/entry/visaMatrix';
+import {
+  findMatrixTerms,
+  listPassportCountries,
+  VISA_MATRIX_DATE,
+} from '../../../src/reference/entry/visaMatrix';
 import { citeAdvice, citeSource } from './citations';
 import { getList, type NationalityList } from './listRules';
 import { FREE_MOVEMENT_CODES, OUTERMOST_REGION_CODES, SCHENGEN_CODES } from './regions';
@@ -147,6 +151,17 @@ export function createAdviceRules(): EntryRule[] {
     ...createExpiringWaiverRules('BY'),
     ...createExpiringWaiverRules('MN'),
     ...createGibraltarRules(),
+    {
+      id: 'cn-travel-permit',
+      destinations: 'CN',
+      nationalities: 'HK MO TW',
+      terms: {
+        category: 'visaFree',
+        verifyNote:
+          'That is from the unofficial Passport Index table alone. Residents normally enter on a Mainland Travel Permit, not a passport, so check that you have one.',
+      },
+      citation: { ...citeAdvice('GB', 'CN'), reviewedOn: VISA_MATRIX_DATE, basis: 'secondHand' },
+    },
     createAdviceRule('GB', 'UA', {
       category: 'visaFree',
       maxStayDays: 90,

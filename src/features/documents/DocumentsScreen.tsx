@@ -23,6 +23,7 @@ export function DocumentsScreen({ trip }: TripScreenProps): ReactElement {
   const verdict = getVerdict(trip, context);
   const padding = useContentPadding();
   const hasSeveralBorders = borders.length > 1;
+  const problemBorder = borders.find(({ selected }) => selected.passportStatus !== 'pass');
   const otherFindings = [...verdict.certificates, ...tripFindings];
 
   return (
@@ -34,7 +35,7 @@ export function DocumentsScreen({ trip }: TripScreenProps): ReactElement {
         renderItem={({ item }) => (
           <View className="gap-3 pt-3">
             {hasSeveralBorders ? (
-              <FoldingBorder trip={trip} plan={item} />
+              <FoldingBorder trip={trip} plan={item} isInitiallyExpanded={item === problemBorder} />
             ) : (
               <BorderDetails trip={trip} plan={item} />
             )}

@@ -3,7 +3,7 @@ import type { TravellerPassport } from '../../model/passport';
 import type { Trip } from '../../model/trip';
 import type { PlanContext } from '../context';
 import type { Border } from './borders';
-import { createCrossing, type Crossing } from './crossing';
+import { createCrossing, listNationalities, type Crossing } from './crossing';
 import { answerEntry } from './entryAnswer';
 import { getPermissionName } from './entryWording';
 import { createDocumentTask, describeTravel, findOfficialLink } from './findingParts';
@@ -19,7 +19,14 @@ import {
 import { listProofFindings } from './proofs';
 import { findSchengenDays, type SchengenDays } from './schengenDays';
 
-export interface BorderPlan {
+interface Formalities {
+  schengenDays?: SchengenDays;
+  arrivalCards: Finding[];
+  europeanSystems: Finding[];
+  proofs: Finding[];
+}
+
+export interface BorderPlan extends Formalities {
   border: Border;
   /** One for each passport, in the order entered. */
   options: PassportOption[];
@@ -28,10 +35,6 @@ export interface BorderPlan {
   /** The user's choice, or else the recommended passport. Everything below follows it. */
   selected: PassportOption;
   dualCitizenRule?: Finding;
-  schengenDays?: SchengenDays;
-  arrivalCards: Finding[];
-  europeanSystems: Finding[];
-  proofs: Finding[];
   /** Every finding of this border. Each Verify item among them has a task. */
   findings: Finding[];
 }
@@ -42,10 +45,9 @@ function assessPassport(
   passport: TravellerPassport,
   { today }: PlanContext,
 ): PassportOption {
-  const nationalities = trip.passports.map(({ nationality }) => nationality);
   const crossing = createCrossing(
     { trip, today, border, nationality: passport.nationality },
-    nationalities,
+    listNationalities(trip),
   );
   const passportFindings = checkPassport(crossing, passport);
   const passportStatus = getPassportStatus(passportFindings);
@@ -63,11 +65,23 @@ function addVerifyTask(finding: Finding, crossing: Crossing): Finding {
       : `Confirm the entry rules for ${border.nameInSentence}`,
     reason: requirement.lapsedOn
       ? 'The waiver that we know of ends before you arrive.'
-      : 'We have no recent official text for one of them. The official page has the last word.',
+      : 'We hold no recent official text for the items marked Verify.',
     inputs: describeTravel(crossing),
     url: finding.citation?.sourceUrl ?? findOfficialLink(border.countryCode)?.url,
   });
   return { ...finding, task };
+}
+
+function planFormalities(crossing: Crossing, { savedTrips }: PlanContext): Formalities {
+  // They would only distract from a restriction.
+  if (crossing.requirement.category === 'restricted' && !crossing.permit)
+    return { arrivalCards: [], europeanSystems: [], proofs: [] };
+  return {
+    schengenDays: findSchengenDays(crossing, savedTrips),
+    arrivalCards: listArrivalCardFindings(crossing),
+    europeanSystems: listEuropeanSystemFindings(crossing),
+    proofs: listProofFindings(crossing),
+  };
 }
 
 /** Undefined while the trip has no passport. */
@@ -87,11 +101,9 @@ export function planBorder(
     first;
 
   const { crossing } = selected;
-  const dualCitizenRule = second && findDualCitizenFinding(selected, options);
-  const schengenDays = findSchengenDays(crossing, context.savedTrips);
-  const arrivalCards = listArrivalCardFindings(crossing);
-  const europeanSystems = listEuropeanSystemFindings(crossing);
-  const proofs = listProofFindings(crossing);
+  const dualCitizenRule = findDualCitizenFinding(crossing, listNationalities(trip));
+  const formalities = planFormalities(crossing, context);
+  const { schengenDays, arrivalCards, europeanSystems, proofs } = formalities;
   const findings = [
     ...selected.passportFindings,
     selected.entry.finding,
@@ -101,16 +113,5 @@ export function planBorder(
     ...europeanSystems,
     ...proofs,
   ].flatMap((finding) => (finding ? addVerifyTask(finding, crossing) : []));
-  return {
-    border,
-    options,
-    recommendation,
-    selected,
-    dualCitizenRule,
-    schengenDays,
-    arrivalCards,
-    europeanSystems,
-    proofs,
-    findings,
-  };
+  return { border, options, recommendation, selected, dualCitizenRule, ...formalities, findings };
 }

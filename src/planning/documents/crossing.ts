@@ -25,7 +25,11 @@ export interface Crossing {
   permit?: Permit;
 }
 
-/** Schengen states can differ, so the hardest country on the trip decides. */
+export function listNationalities(trip: Trip): string[] {
+  return trip.passports.map(({ nationality }) => nationality);
+}
+
+/** Schengen states can differ, so the hardest one decides, unless the first gives a right of entry. */
 function getBorderRequirement(
   trip: Trip,
   border: Border,
@@ -39,7 +43,11 @@ function getBorderRequirement(
   };
   return border.countryCodes
     .map((code) => getEntryRequirement(nationality, code, border.lastArrivalDate, circumstances))
-    .reduce((hardest, next) => (getDifficulty(next) > getDifficulty(hardest) ? next : hardest));
+    .reduce((hardest, next) =>
+      !hasRightOfEntry(hardest.category) && getDifficulty(next) > getDifficulty(hardest)
+        ? next
+        : hardest,
+    );
 }
 
 /** `nationalities` are all that the user holds, `nationality` included. */

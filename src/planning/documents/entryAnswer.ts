@@ -1,4 +1,4 @@
-import { formatDate } from '../../model/dateFormat';
+import { formatDate, formatDayMonth } from '../../model/dateFormat';
 import type { Finding, Link, Status } from '../../model/finding';
 import { isPermitValidOn, type Permit } from '../../model/passport';
 import type { TaskDraft } from '../../model/task';
@@ -47,8 +47,9 @@ function findPortal({ requirement, border }: Crossing): Portal | undefined {
   return portals.find((portal) => portal.scheme === scheme && scheme) ?? portals[0];
 }
 
-function toLink({ url, scheme }: Portal): Link {
-  return { label: `Open the official ${scheme ?? 'visa'} site`, url };
+function toLink({ url, kind, scheme }: Portal): Link {
+  const subject = kind === 'authorisation' ? (scheme ?? kind) : 'visa';
+  return { label: `Open the official ${subject} site`, url };
 }
 
 function createEntryTask(crossing: Crossing, portal: Portal | undefined): TaskDraft | undefined {
@@ -77,7 +78,9 @@ function createEntryTask(crossing: Crossing, portal: Portal | undefined): TaskDr
     milestone: isQuick ? 'd30' : 'd60',
     title: `Apply for your ${permission}${requirement.scheme ? '' : ` for ${border.nameInSentence}`}`,
     reason: joinSentences([
-      `You cannot board for ${border.nameInSentence} without it.`,
+      requirement.verifyNote
+        ? `Our source is uncertain, so first confirm that ${border.nameInSentence} asks for it.`
+        : `You cannot board for ${border.nameInSentence} without it.`,
       portal?.timing ??
         (isQuick
           ? 'Applying early leaves time if it is refused.'
@@ -90,11 +93,12 @@ function createEntryTask(crossing: Crossing, portal: Portal | undefined): TaskDr
 }
 
 function listStayFacts({ trip, border, requirement }: Crossing): Fact[] {
-  const { category, maxStayDays, isStayUnconfirmed } = requirement;
+  const { category, maxStayDays, isStayUnconfirmed, lapsedOn } = requirement;
   if (hasRightOfEntry(category) || category === 'restricted' || border.connectionReason) return [];
   const stay = `${border.openJawEnd ? 'Up to ' : ''}${formatCount(border.stayDays, 'day')}`;
   const limit =
-    maxStayDays && `${formatCount(maxStayDays, 'day')}${isStayUnconfirmed ? ', unconfirmed' : ''}`;
+    maxStayDays &&
+    `${formatCount(maxStayDays, 'day')}${isStayUnconfirmed || lapsedOn ? ', unconfirmed' : ''}`;
   const unknownLimit =
     category === 'visa' || category === 'eVisa' ? 'Set by your visa' : 'Not in our data';
   return [
@@ -125,11 +129,19 @@ function answerFromRule(crossing: Crossing): AnswerContent {
   const isApplicationNeeded = needsApplication(requirement.category);
   const applyDate = isApplicationNeeded && task && getMilestoneDates(trip)[task.milestone];
   const applyFacts = applyDate
-    ? [{ label: 'Best to apply', value: applyDate > today ? `By ${formatDate(applyDate)}` : 'Now' }]
+    ? [
+        {
+          label: 'Best to apply',
+          value: applyDate > today ? `Around ${formatDayMonth(applyDate)}` : 'Now',
+        },
+      ]
     : [];
   const expiredPermit = isApplicationNeeded && findPermit(trip, border.area);
   return {
-    label: getEntryLabel(requirement),
+    label:
+      requirement.category === 'visa'
+        ? capitalizeFirst(getPermissionName(crossing))
+        : getEntryLabel(requirement),
     clause,
     status: getEntryStatus(crossing),
     reason: joinSentences([

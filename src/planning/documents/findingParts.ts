@@ -25,7 +25,7 @@ export function describeTravel({ trip, nationality }: Crossing): string {
 
 export function findOfficialLink(countryCode: string): Link | undefined {
   const page = findOfficialPage(countryCode);
-  return page && { label: page.sourceName, url: page.sourceUrl };
+  return page && { label: `Check: ${page.sourceName}`, url: page.sourceUrl };
 }
 
 export function createMissingFinding(id: string, title: string, countryCode: string): Finding {

@@ -8,8 +8,10 @@ import { createCrossing } from './crossing';
 import { mergeFindings, planDocuments } from './documentPlan';
 import { answerEntry } from './entryAnswer';
 import { hasRightOfEntry } from './entryRequirement';
+import { listArrivalCardFindings, listEuropeanSystemFindings } from './formalities';
 import { describePassportRule } from './passportChecks';
-import { listPassportSteps } from './passportChoice';
+import { findDualCitizenFinding, listPassportSteps } from './passportChoice';
+import { listProofFindings } from './proofs';
 
 function describePassportSteps({ border, selected }: BorderPlan): Finding {
   return {
@@ -37,7 +39,7 @@ export const listPassportFindings = memoizePlan((trip, context): Finding[] =>
   ),
 );
 
-/** The entry answer and passport rule at each border. Reads nothing from `trip.passports`. */
+/** The rules that apply at each border. Reads nothing from `trip.passports`. */
 export function listRuleFindings(
   trip: Trip,
   nationalities: string[],
@@ -52,6 +54,11 @@ export function listRuleFindings(
     .filter(({ entitledNationality }) => !entitledNationality)
     .flatMap((crossing) => [
       answerEntry(crossing).finding,
-      ...(hasRightOfEntry(crossing.requirement.category) ? [] : [describePassportRule(crossing)]),
-    ]);
+      hasRightOfEntry(crossing.requirement.category) ? undefined : describePassportRule(crossing),
+      findDualCitizenFinding(crossing, nationalities),
+      ...listArrivalCardFindings(crossing),
+      ...listEuropeanSystemFindings(crossing),
+      ...listProofFindings(crossing),
+    ])
+    .filter((finding) => finding !== undefined);
 }

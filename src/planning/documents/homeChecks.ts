@@ -10,6 +10,7 @@ import { getEntryArea, getEntryCountry } from '../../reference/places/entryAreas
 import { createRuleFinding } from '../health/ruleFinding';
 import { getOriginCountry } from '../route/stays';
 import { listBorders } from './borders';
+import { listNationalities } from './crossing';
 import {
   getDifficulty,
   getEntryRequirement,
@@ -28,19 +29,23 @@ interface HomeEntry {
 
 /** The easiest way back into the country that the trip starts from. */
 export function findHomeEntry(trip: Trip): HomeEntry | undefined {
-  const nationalities = trip.passports.map(({ nationality }) => nationality);
+  const nationalities = listNationalities(trip);
   const { permits } = trip.documents;
-  return trip.passports
+  const endDate = getLastKnownDate(trip);
+  const entries = trip.passports
     .map((passport) => ({
       passport,
-      requirement: getEntryRequirement(
-        passport.nationality,
-        getOriginCountry(trip),
-        getLastKnownDate(trip),
-        { nationalities, permits },
-      ),
+      requirement: getEntryRequirement(passport.nationality, getOriginCountry(trip), endDate, {
+        nationalities,
+        permits,
+      }),
     }))
-    .sort((left, right) => getDifficulty(left.requirement) - getDifficulty(right.requirement))[0];
+    .sort((left, right) => getDifficulty(left.requirement) - getDifficulty(right.requirement));
+  const validEntry = entries.find(
+    ({ passport, requirement }) =>
+      hasRightOfEntry(requirement.category) && passport.expiryDate >= endDate,
+  );
+  return validEntry ?? entries[0];
 }
 
 /** The passport that gives a right of entry where the trip starts. */
@@ -98,6 +103,7 @@ export function checkHomeBorder(trip: Trip, today: IsoDate): Finding | undefined
     : joinSentences([
         permit && `Your ${describePermit(permit)} runs out before you come back.`,
         `Without a visa or residence permit you return as a visitor (${getPassportName(passport.nationality)}: ${getEntryLabel(requirement)}).`,
+        requirement.verifyNote,
       ]);
   const task = createDocumentTask('re-entry', {
     milestone: 'd30',

@@ -199,11 +199,12 @@ export function checkPassport(crossing: Crossing, passport: TravellerPassport): 
         (runCheck) => runCheck(crossing, passport, rule) ?? [],
       )
     : [describePassportRule(crossing)];
-  return [
-    checkValidForTrip(trip, passport),
-    checkSixMonths(crossing, passport, rule),
-    ...ruleFindings,
-  ];
+  const tripFinding = checkValidForTrip(trip, passport);
+  const marginFindings = [checkSixMonths(crossing, passport, rule), ...ruleFindings];
+  // The six-month caution stays beside the destination's own rule, also when sorted by severity.
+  return tripFinding.status === 'fail'
+    ? [tripFinding, ...marginFindings]
+    : [...marginFindings, tripFinding];
 }
 
 /** The worst result. A Verify item is about our source, not about the passport. */

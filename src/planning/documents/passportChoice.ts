@@ -51,7 +51,8 @@ const CRITERIA: Criterion[] = [
   },
   {
     getRank: (option) => Number(hasCategory(option, 'restricted')),
-    reason: 'Entry is restricted on your other passport.',
+    reason:
+      'Entry is restricted on your other passport, so ask whether that affects dual nationals too.',
   },
   {
     getRank: ({ passportStatus }) => Number(passportStatus === 'fail'),
@@ -127,12 +128,13 @@ export function listPassportSteps(option: PassportOption): Fact[] {
 
 /** The destination's own rule for its dual citizens, where we hold one. */
 export function findDualCitizenFinding(
-  selected: PassportOption,
-  options: PassportOption[],
+  crossing: Crossing,
+  nationalities: string[],
 ): Finding | undefined {
-  const { border, today, entitledNationality } = selected.crossing;
+  const { border, today, entitledNationality } = crossing;
   const notice = findEntryNotice('dualCitizen', border.countryCode);
-  if (!notice || !options.some((option) => hasCategory(option, 'citizen'))) return undefined;
+  if (!notice || nationalities.length < 2 || !nationalities.includes(border.countryCode))
+    return undefined;
   return createRuleFinding(
     {
       id: `documents:dual-citizen:${border.area}`,

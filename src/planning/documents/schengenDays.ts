@@ -5,6 +5,7 @@ import { formatCount, joinSentences } from '../../model/text';
 import type { Trip } from '../../model/trip';
 import { findEntryNotice } from '../../reference/entry/entryNotices';
 import { createRuleFinding } from '../health/ruleFinding';
+import { getTripEndDate } from '../route/tripDates';
 import { listBorders, type Visit } from './borders';
 import { isVisitor, type Crossing } from './crossing';
 import { getEntryRequirement, hasRightOfEntry } from './entryRequirement';
@@ -70,7 +71,8 @@ function listOtherVisits({ trip, border }: Crossing, savedTrips: readonly Trip[]
       hasRightOfEntry(getEntryRequirement(nationality, border.countryCode, departDate).category),
     );
   return savedTrips
-    .filter(({ id, returnDate }) => id !== trip.id && (!returnDate || returnDate >= windowStart))
+    .filter((other) => other.id !== trip.id && other.departDate <= getTripEndDate(trip))
+    .filter(({ returnDate }) => !returnDate || returnDate >= windowStart)
     .filter((other) => listCountedVisits(other).length > 0 && isVisitorTrip(other))
     .flatMap(listCountedVisits);
 }

@@ -6,11 +6,13 @@ import { memoizePlan } from '../context';
 import { listYellowFeverFindings } from '../health/yellowFever';
 import { getTaskState } from '../timeline/taskState';
 import type { BorderPlan } from './borderPlan';
-import { planDocuments, type DocumentPlan } from './documentPlan';
-import type { EntryAnswer } from './entryAnswer';
+import { planDocuments } from './documentPlan';
 import { getDifficulty } from './entryRequirement';
 import { getPermissionName } from './entryWording';
+import type { PassportOption } from './passportChoice';
 import { collectTasks } from './tasks';
+
+const NEED_PREFIX = 'you need ';
 
 interface Badge {
   status: Status;
@@ -20,8 +22,8 @@ interface Badge {
 export interface Verdict {
   badge: Badge;
   sentence: string;
-  /** The answer at the border that needs the most attention. */
-  leadEntry?: EntryAnswer;
+  /** The passport in use at the border that needs the most attention. */
+  leadOption?: PassportOption;
   /** The worst finding that is still open, from Verify upwards. */
   mainProblem?: Finding;
   /** Where a yellow fever certificate is or may be needed. */
@@ -49,46 +51,61 @@ function listOpenProblems(trip: Trip, findings: Finding[], borders: BorderPlan[]
     if (status === 'fail' || (status === 'warn' && passportFindings.includes(finding)))
       return finding;
     if (isTicked(trip, finding)) return [];
-    if (applicationIds.includes(id)) return { ...finding, status: 'warn' };
+    if (applicationIds.includes(id))
+      return { ...finding, status: 'warn', reason: finding.task?.reason ?? finding.reason };
     return status === 'warn' || status === 'verify' ? finding : [];
   });
 }
 
-function findLeadBorder(trip: Trip, borders: BorderPlan[]): BorderPlan | undefined {
-  const getRank = ({ selected: { entry, crossing } }: BorderPlan): number => {
-    const isSettled = entry.finding.status !== 'fail' && isTicked(trip, entry.finding);
-    if (isSettled) return -1;
-    const isCovered = crossing.permit && entry.finding.status === 'verify';
-    return getDifficulty(isCovered ? { category: 'visaFree' } : crossing.requirement);
-  };
-  return [...borders].sort((left, right) => getRank(right) - getRank(left))[0];
+/** True while something other than the passport itself could stop the user at this border. */
+function isObstacle(
+  trip: Trip,
+  { entry, crossing: { requirement, permit } }: PassportOption,
+): boolean {
+  const { finding, isApplicationNeeded } = entry;
+  const isUnsettled =
+    !permit && (requirement.lapsedOn !== undefined || requirement.category === 'unknown');
+  if (finding.status === 'fail') return true;
+  return (
+    !isTicked(trip, finding) && (isApplicationNeeded || isUnsettled || finding.status === 'warn')
+  );
 }
 
+/** "you need a visa for India and an e-visa for Vietnam" */
+function describeObstacles([first, ...others]: PassportOption[]): string | undefined {
+  const [second] = others;
+  if (!first || !second) return first?.entry.clause;
+  if (others.length > 1)
+    return `${first.entry.clause}, and ${others.length} more borders need attention`;
+  const sharesVerb = [first, second].every(({ entry }) => entry.clause.startsWith(NEED_PREFIX));
+  return sharesVerb
+    ? `${first.entry.clause} and ${second.entry.clause.slice(NEED_PREFIX.length)}`
+    : `${first.entry.clause}, and ${second.entry.clause}`;
+}
+
+/** `options` are the passports in use, hardest border first. */
 function writeSentence(
   trip: Trip,
-  plan: DocumentPlan,
-  lead: BorderPlan,
+  options: PassportOption[],
   mainProblem: Finding | undefined,
 ): string {
-  if (mainProblem?.status === 'fail') return `${mainProblem.title}.`;
-  const { entry, crossing } = lead.selected;
-  const isApplied = entry.isApplicationNeeded && isTicked(trip, entry.finding);
-  const clause = isApplied
+  const [hardest] = options;
+  if (!hardest) return mainProblem?.title ?? 'This is a domestic trip, with no border to cross';
+  if (mainProblem?.status === 'fail') return mainProblem.title;
+
+  const passportWarning = options
+    .flatMap(({ passportFindings }) => passportFindings)
+    .find(({ status }) => status === 'warn');
+  const obstacles = describeObstacles(options.filter((option) => isObstacle(trip, option)));
+  if (passportWarning || obstacles)
+    return capitalizeFirst([passportWarning?.title, obstacles].filter(Boolean).join(', and '));
+  if (mainProblem?.status === 'warn') return mainProblem.title;
+
+  const { entry, crossing } = hardest;
+  const clause = entry.isApplicationNeeded
     ? `you have applied for your ${getPermissionName(crossing)}`
     : entry.clause;
-  const passportWarning = plan.borders
-    .flatMap(({ selected }) => selected.passportFindings)
-    .find(({ status }) => status === 'warn');
-  const isObstacle =
-    !isApplied &&
-    (entry.isApplicationNeeded ||
-      entry.finding.status === 'warn' ||
-      crossing.requirement.lapsedOn ||
-      entry.finding.origin === 'missing');
-  if (passportWarning) return `${passportWarning.title}${isObstacle ? `, and ${clause}` : ''}.`;
-  if (isObstacle) return `${capitalizeFirst(clause)}.`;
-  if (mainProblem?.status === 'warn') return `${mainProblem.title}.`;
-  return `Your passport passes our checks, and ${clause}.`;
+  return `Your passport passes our checks, and ${clause}`;
 }
 
 function getBadge(problems: Finding[]): Badge {
@@ -115,13 +132,16 @@ export const getVerdict = memoizePlan((trip, context): Verdict => {
   const problems =
     plan.kind === 'passportMissing' ? findings : listOpenProblems(trip, findings, plan.borders);
   const mainProblem = findMostSevere(problems);
-  const lead = findLeadBorder(trip, plan.borders);
+  const options = plan.borders
+    .map(({ selected }) => selected)
+    .sort(
+      (left, right) =>
+        getDifficulty(right.crossing.requirement) - getDifficulty(left.crossing.requirement),
+    );
   return {
     badge: getBadge(problems),
-    sentence: lead
-      ? writeSentence(trip, plan, lead, mainProblem)
-      : `${mainProblem?.title ?? 'This is a domestic trip, so you need no passport or visa'}.`,
-    leadEntry: lead?.selected.entry,
+    sentence: `${writeSentence(trip, options, mainProblem)}.`,
+    leadOption: options.find((option) => isObstacle(trip, option)) ?? options[0],
     mainProblem,
     certificates,
     tasks,

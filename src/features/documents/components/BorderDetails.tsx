@@ -69,20 +69,24 @@ export function BorderDetails({ trip, plan }: BorderProps): ReactElement {
 }
 
 function describeVisit({ connectionReason, isOpenEnded, arrivalDate, exitDate }: Border): string {
-  if (connectionReason) return 'Changing planes';
-  return isOpenEnded ? `From ${formatDate(arrivalDate)}` : formatDateRange(arrivalDate, exitDate);
+  if (connectionReason) return 'changing planes';
+  return isOpenEnded ? `from ${formatDate(arrivalDate)}` : formatDateRange(arrivalDate, exitDate);
 }
 
 /** One of several borders: its answer in a row, with the details and tasks folded away. */
-export function FoldingBorder({ trip, plan }: BorderProps): ReactElement {
-  const [isExpanded, setIsExpanded] = useState(false);
+export function FoldingBorder({
+  trip,
+  plan,
+  isInitiallyExpanded,
+}: BorderProps & { isInitiallyExpanded: boolean }): ReactElement {
+  const [isExpanded, setIsExpanded] = useState(isInitiallyExpanded);
   const { border, selected, findings } = plan;
   return (
     <>
       <RowCard>
         <FoldingHeader
-          title={`${border.name}: ${selected.entry.label}`}
-          detail={describeVisit(border)}
+          title={border.name}
+          detail={`${selected.entry.label} · ${describeVisit(border)}`}
           badge={getBorderBadge(trip, plan)}
           isExpanded={isExpanded}
           onToggle={() => setIsExpanded(!isExpanded)}

@@ -29,7 +29,7 @@ export function FindingGroup({ findings, ...header }: FindingGroupProps): ReactE
       isInitiallyExpanded={status === 'warn' || status === 'fail'}
     >
       {sortedFindings.map((finding) => (
-        <View key={finding.id} className="p-4">
+        <View key={finding.id} role="group" aria-label={finding.title} className="p-4">
           <FindingContent finding={finding} />
         </View>
       ))}

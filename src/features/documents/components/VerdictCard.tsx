@@ -14,7 +14,13 @@ import type { Verdict } from '../../../planning/documents/verdict';
 import { getMilestoneDates } from '../../../planning/timeline/milestones';
 import { useToday } from '../../../store/planContext';
 
-function NextStep({ trip, task }: { trip: Trip; task: TaskDraft }): ReactElement {
+interface NextStepProps {
+  trip: Trip;
+  task: TaskDraft;
+  isUrgent: boolean;
+}
+
+function NextStep({ trip, task, isUrgent }: NextStepProps): ReactElement {
   const navigation = useNavigation();
   const today = useToday();
   const { title, url, milestone, dueDate } = task;
@@ -22,7 +28,9 @@ function NextStep({ trip, task }: { trip: Trip; task: TaskDraft }): ReactElement
   return (
     <View className="gap-3 rounded-notice bg-card p-3">
       <View className="gap-0.5">
-        <Text variant="eyebrow">{date > today ? `Next · ${formatDate(date)}` : 'Do this now'}</Text>
+        <Text variant="eyebrow">
+          {date > today && !isUrgent ? `Next · ${formatDate(date)}` : 'Do this now'}
+        </Text>
         <Text variant="row">{title}</Text>
       </View>
       {url ? (
@@ -53,7 +61,7 @@ export function VerdictCard({ trip, verdict }: { trip: Trip; verdict: Verdict })
         </View>
         <Text variant="section">{sentence}</Text>
       </View>
-      {nextTask && <NextStep trip={trip} task={nextTask} />}
+      {nextTask && <NextStep trip={trip} task={nextTask} isUrgent={badge.status === 'fail'} />}
     </View>
   );
 }
