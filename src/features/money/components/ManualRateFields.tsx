@@ -6,6 +6,7 @@ import {
   parseAmountInput,
 } from '../../../components/fields/amountInput';
 import { FieldRow } from '../../../components/fields/FieldRow';
+import { Text } from '../../../components/Text';
 import type { Trip } from '../../../model/trip';
 import { getUnitRate } from '../../../planning/money/rateFormat';
 import { findPairRate, removePairRate, upsertPairRate } from '../../../planning/money/rates';
@@ -52,9 +53,14 @@ export function ManualRateFields({ trip, pair }: { trip: Trip; pair: CurrencyPai
   }
 
   return (
-    <FieldRow>
-      {renderField(pair.home, pair.local)}
-      {renderField(pair.local, pair.home)}
-    </FieldRow>
+    <>
+      <Text variant="caption">
+        Enter the rate from your bank or exchange desk, either way round.
+      </Text>
+      <FieldRow>
+        {renderField(pair.home, pair.local)}
+        {renderField(pair.local, pair.home)}
+      </FieldRow>
+    </>
   );
 }

@@ -47,8 +47,8 @@ interface TaskCardProps {
 }
 
 function TaskFooter({ task, reminderDate, actions }: TaskCardProps): ReactElement | null {
-  const { title, section, url, source, remind } = task;
-  if (!section && !url && source !== 'user' && !reminderDate) return null;
+  const { title, section, url, source, remind, isLate } = task;
+  if (!section && !url && source !== 'user' && !reminderDate && !isLate) return null;
   return (
     <View className="flex-row items-end border-t border-edge pl-4">
       <View className="flex-1 flex-row flex-wrap gap-x-4">
@@ -77,6 +77,11 @@ function TaskFooter({ task, reminderDate, actions }: TaskCardProps): ReactElemen
           />
         )}
       </View>
+      {isLate && (
+        <View className="min-h-target justify-center pl-2 pr-3">
+          <StatusBadge status="fail" label="Late" />
+        </View>
+      )}
       {reminderDate && (
         <Touchable
           role="switch"
@@ -101,9 +106,8 @@ export const TaskCard = memo(function TaskCard(props: TaskCardProps): ReactEleme
   return (
     <View className={CARD_CLASSES} style={SHADOWS.card}>
       <TaskStateRow tripId={tripId} task={task}>
-        {(task.isLate || task.dueDate || hasReminder) && (
+        {(task.dueDate || hasReminder) && (
           <View className="flex-row flex-wrap gap-1.5 pt-1">
-            {task.isLate && <StatusBadge status="fail" label="Late" />}
             {task.dueDate && (
               <StatusBadge status="neutral" label={formatWeekdayDate(task.dueDate)} />
             )}
