@@ -68,6 +68,7 @@ export function TimelineScreen({ trip }: TripScreenProps): ReactElement {
       <TaskCard
         tripId={trip.id}
         task={task}
+        milestoneDate={getMilestoneDates(trip)[task.milestone]}
         reminderDate={reminders && findReminderTime(trip, task, now)?.date}
         areRemindersBlocked={access.blocker !== undefined}
         actions={actions}

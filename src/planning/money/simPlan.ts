@@ -2,10 +2,10 @@ import Big from 'big.js';
 import { removeDuplicates } from '../../model/collections';
 import type { Decimal } from '../../model/money';
 import type { DataUse, SimOption } from '../../model/moneyPlan';
-import { formatCount, formatList } from '../../model/text';
+import { formatCount } from '../../model/text';
 import { formatMoney } from '../../reference/money/currencies';
 import { hasEuRoaming } from '../../reference/money/roaming';
-import { getCountryNameInSentence } from '../../reference/places/countries';
+import { formatCountryList } from '../../reference/places/countries';
 import { memoizePlan } from '../context';
 import { getHomeCountry, listStays } from '../route/stays';
 import { countTripDays } from '../route/tripDates';
@@ -94,14 +94,14 @@ function recommendByUse({ dayCount, dataGb, countries }: SimNeeds): Recommendati
     };
   const benefit =
     countries.length > 1
-      ? `One regional eSIM can cover ${formatList(countries.map(getCountryNameInSentence))}`
+      ? `One regional eSIM can cover ${formatCountryList(countries)}`
       : 'An eSIM usually costs less than roaming for this much data';
   return { option: 'eSIM', reason: `${benefit}, and it works as you land.` };
 }
 
 function describePartialEuRoaming({ countries, chargedCountries }: SimNeeds): string {
   if (chargedCountries.length === 0 || chargedCountries.length === countries.length) return '';
-  return ` EU roaming covers part of this trip, but not ${formatList(chargedCountries.map(getCountryNameInSentence), 'or')}.`;
+  return ` EU roaming covers part of this trip, but not ${formatCountryList(chargedCountries)}.`;
 }
 
 function multiplyPrice(price: string, quantity: number): Decimal | undefined {

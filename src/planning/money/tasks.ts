@@ -1,9 +1,8 @@
 import type { Profile } from '../../model/profile';
 import type { TaskDraft } from '../../model/task';
-import { formatList } from '../../model/text';
 import type { Trip } from '../../model/trip';
 import { findPayment } from '../../reference/money/customs';
-import { getCountryNameInSentence } from '../../reference/places/countries';
+import { formatCountryList, getCountryNameInSentence } from '../../reference/places/countries';
 import type { PlanContext } from '../context';
 import { describeCashPlan } from './cashPlan';
 import { listForeignCountries } from './currencies';
@@ -11,7 +10,7 @@ import { describePayment } from './customs';
 import { isRoamingIncluded, planSim } from './simPlan';
 
 function formatForeignCountries(trip: Trip, profile: Profile): string {
-  return formatList(listForeignCountries(trip, profile).map(getCountryNameInSentence));
+  return formatCountryList(listForeignCountries(trip, profile));
 }
 
 function createTask(name: string, fields: Omit<TaskDraft, 'id'>): TaskDraft {

@@ -1,8 +1,7 @@
 import type { TaskDraft } from '../../model/task';
-import { formatList } from '../../model/text';
 import type { Trip } from '../../model/trip';
 import { getCityName } from '../../reference/places/airports';
-import { getCountryNameInSentence } from '../../reference/places/countries';
+import { formatCountryList } from '../../reference/places/countries';
 import { isDomesticTrip, listStayCountries } from '../route/stays';
 import { countTripDays } from '../route/tripDates';
 
@@ -29,7 +28,7 @@ const HOME_CARE_TASK: TaskDraft = {
 };
 
 function listInternationalTasks(trip: Trip): TaskDraft[] {
-  const countries = formatList(listStayCountries(trip).map(getCountryNameInSentence));
+  const countries = formatCountryList(listStayCountries(trip));
   const tasks: TaskDraft[] = [
     {
       id: 'timeline:travelAdvice',

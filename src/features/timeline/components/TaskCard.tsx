@@ -40,6 +40,7 @@ function FooterLink({ label, taskTitle, icon, onPress }: FooterLinkProps): React
 interface TaskCardProps {
   tripId: string;
   task: TimelineTask;
+  milestoneDate: IsoDate;
   /** The day that a reminder would fire. Undefined when the task can have none. */
   reminderDate: IsoDate | undefined;
   areRemindersBlocked: boolean;
@@ -101,16 +102,15 @@ function TaskFooter({ task, reminderDate, actions }: TaskCardProps): ReactElemen
 }
 
 export const TaskCard = memo(function TaskCard(props: TaskCardProps): ReactElement {
-  const { tripId, task, reminderDate, areRemindersBlocked } = props;
+  const { tripId, task, milestoneDate, reminderDate, areRemindersBlocked } = props;
+  const hasOwnDate = task.date !== milestoneDate;
   const hasReminder = task.remind && reminderDate !== undefined && !areRemindersBlocked;
   return (
     <View className={CARD_CLASSES} style={SHADOWS.card}>
       <TaskStateRow tripId={tripId} task={task}>
-        {(task.dueDate || hasReminder) && (
+        {(hasOwnDate || hasReminder) && (
           <View className="flex-row flex-wrap gap-1.5 pt-1">
-            {task.dueDate && (
-              <StatusBadge status="neutral" label={formatWeekdayDate(task.dueDate)} />
-            )}
+            {hasOwnDate && <StatusBadge status="neutral" label={formatWeekdayDate(task.date)} />}
             {hasReminder && (
               <StatusBadge
                 status="neutral"
