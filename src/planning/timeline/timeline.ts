@@ -3,16 +3,9 @@ import { MILESTONES, type Milestone, type Task, type TaskDraft } from '../../mod
 import { compareStrings } from '../../model/text';
 import type { Trip } from '../../model/trip';
 import { memoizePlan, type PlanContext } from '../context';
-import { listDepartureDayTasks } from '../departureDay/tasks';
-import { listDocumentTasks } from '../documents/tasks';
-import { listEmergencyTasks } from '../emergency/tasks';
-import { listFlightTasks } from '../flights/tasks';
-import { listHealthTasks } from '../health/tasks';
-import { listMoneyTasks } from '../money/tasks';
-import { listPackingTasks } from '../packing/tasks';
 import { getTripPhase } from '../route/tripDates';
+import { getEquivalentContext, listGeneratedTasks } from './generatedTasks';
 import { findMilestoneForDate, getMilestoneDates, listMilestones } from './milestones';
-import { listGeneralTasks } from './tasks';
 import { findStoredTask, getTaskState, type TaskState } from './taskState';
 
 export interface TimelineTask extends TaskDraft, TaskState {
@@ -25,36 +18,13 @@ export interface TimelineTask extends TaskDraft, TaskState {
   remind: boolean;
 }
 
-type SourcedDraft = TaskDraft & Pick<Task, 'source'>;
-
-/** Tasks that share a date appear in this order. */
-const TASK_GENERATORS: ((trip: Trip, context: PlanContext) => TaskDraft[])[] = [
-  listDocumentTasks,
-  listFlightTasks,
-  listHealthTasks,
-  listDepartureDayTasks,
-  listPackingTasks,
-  listMoneyTasks,
-  listEmergencyTasks,
-  listGeneralTasks,
-];
-
-function listGeneratedTasks(trip: Trip, context: PlanContext): SourcedDraft[] {
-  const milestones = listMilestones(trip);
-  const drafts = TASK_GENERATORS.flatMap((generateTasks) => generateTasks(trip, context));
-  const draftsById = new Map(drafts.map((draft) => [draft.id, draft]));
-  return [...draftsById.values()]
-    .filter(({ milestone }) => milestones.includes(milestone))
-    .map((draft) => ({ ...draft, source: 'auto' }));
-}
-
 /** The trip's dates or type may have changed since the task was saved. */
 function getUserTaskMilestone(trip: Trip, { dueDate, milestone }: Task): Milestone {
   if (dueDate) return findMilestoneForDate(trip, dueDate);
   return listMilestones(trip).includes(milestone) ? milestone : 'arrival';
 }
 
-function listUserTasks(trip: Trip): SourcedDraft[] {
+function listUserTasks(trip: Trip): Task[] {
   return trip.tasks
     .filter(({ source }) => source === 'user')
     .map((task) => ({ ...task, milestone: getUserTaskMilestone(trip, task) }));
@@ -73,24 +43,30 @@ function compareTasks(left: TimelineTask, right: TimelineTask): number {
   );
 }
 
-/** Every task of the trip, generated and the user's own, sorted by milestone and then by date. */
-export const buildTimeline = memoizePlan((trip, context): TimelineTask[] => {
+const resolveTasks = memoizePlan((trip, context): TimelineTask[] => {
   const milestoneDates = getMilestoneDates(trip);
   const hasEnded = getTripPhase(trip, context.today) === 'past';
   return [...listGeneratedTasks(trip, context), ...listUserTasks(trip)]
     .map((draft): TimelineTask => {
       const state = getTaskState(trip, draft);
+      const { source = 'auto', remind = trip.remindAll } = findStoredTask(trip, draft.id) ?? {};
       const date = draft.dueDate ?? milestoneDates[draft.milestone];
       return {
         ...draft,
         ...state,
         date,
         isLate: !state.done && !hasEnded && isOverdue(draft, date, context.today),
-        remind: findStoredTask(trip, draft.id)?.remind ?? trip.remindAll,
+        source,
+        remind,
       };
     })
     .sort(compareTasks);
 });
+
+/** Every task of the trip, generated and the user's own, sorted by milestone and then by date. */
+export function buildTimeline(trip: Trip, context: PlanContext): TimelineTask[] {
+  return resolveTasks(trip, getEquivalentContext(context));
+}
 
 /** Ticked tasks that the timeline lacks, usually because an edit made their rule inapplicable. */
 export function listUnlistedDoneTasks(trip: Trip, context: PlanContext): Task[] {
