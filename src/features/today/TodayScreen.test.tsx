@@ -27,7 +27,7 @@ it('names the trip of each late and coming task', async () => {
     }),
   ]);
 
-  expect(screen.getByText('Tokyo in June · was due 5 Jan')).toBeVisible();
+  expect(screen.getByText('Tokyo in June · due 5 Jan')).toBeVisible();
   expect(screen.getByLabelText('Tomorrow, 0/1')).toBeVisible();
   expect(screen.getByRole('checkbox', { name: 'Book the Vatican' })).toHaveTextContent(/Rome$/);
 });

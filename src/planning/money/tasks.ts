@@ -20,14 +20,14 @@ function createTask(name: string, fields: Omit<TaskDraft, 'id'>): TaskDraft {
 function listCardTasks(countries: string): TaskDraft[] {
   return [
     createTask('backupCard', {
-      milestone: 'd14',
+      milestone: 'd30',
       title: 'Get a backup card ready',
       reason:
         'One from another bank, carried apart, still works if your main card is lost or blocked.',
       inputs: '',
     }),
     createTask('bank', {
-      milestone: 'd7',
+      milestone: 'd14',
       title: 'Tell your bank that you are travelling',
       reason: `Payments in ${countries} can trigger a fraud block. Check its fees abroad too.`,
       inputs: countries,

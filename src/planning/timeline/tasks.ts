@@ -39,10 +39,10 @@ function listInternationalTasks(trip: Trip): TaskDraft[] {
       section: 'Documents',
     },
     {
-      id: 'timeline:offlineCopies',
+      id: 'timeline:offlineMaps',
       milestone: 'd3',
-      title: 'Download maps and tickets to your phone',
-      reason: 'You may have no connection when you land.',
+      title: 'Download offline maps',
+      reason: 'Your maps app can then find your first address before you have a connection.',
       inputs: countries,
       section: 'Itinerary',
     },

@@ -86,6 +86,22 @@ describe('generated tasks', () => {
     );
   });
 
+  it('still cover all nine milestones once flights and lodging are entered', () => {
+    const homeboundLeg = buildLeg({
+      fromAirport: 'HND',
+      toAirport: 'LHR',
+      depLocal: '2027-06-20T09:50',
+      arrLocal: '2027-06-20T16:25',
+    });
+    const trip = buildTrip({
+      legs: [overnightLeg, homeboundLeg],
+      bookings: [
+        { id: 'hotel', type: 'lodging', title: 'Hotel', start: '2027-06-11', zone: 'Asia/Tokyo' },
+      ],
+    });
+    expect(listUsedMilestones(trip)).toEqual(MILESTONES);
+  });
+
   it('each have a reason', () => {
     fc.assert(
       fc.property(internationalTripArbitrary, (trip) => {

@@ -34,7 +34,7 @@ export const AgendaRow = memo(function AgendaRow({ task, isLast }: AgendaRowProp
         }
       >
         <Text variant="badge" tone={isLate ? 'fail' : 'navy'}>
-          {isLate ? `${tripName} · was due ${formatDayMonth(date)}` : tripName}
+          {isLate ? `${tripName} · due ${formatDayMonth(date)}` : tripName}
         </Text>
       </TaskStateRow>
     </View>

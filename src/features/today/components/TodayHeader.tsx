@@ -53,7 +53,7 @@ export function TodayHeader(): ReactElement {
               eyebrow="This week"
               icon="calendar-outline"
               figure={String(openThisWeekCount)}
-              caption="Due within 7 days"
+              caption="Next 7 days"
             />
           </Grid>
         </View>
