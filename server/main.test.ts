@@ -11,19 +11,24 @@ import { closeAfterTest, startLoopbackServer } from '../test/support/loopbackSer
 import { handleFrankfurterRequest } from '../test/support/upstreamSimulators';
 
 /** Uses a temporary working directory, so that the developer's own `.env` is not read. */
-function spawnServer(envFileContent) {
+function spawnServer(envFileContent, env = {}) {
   const directory = mkdtempSync(path.join(tmpdir(), 'runup-server-'));
   writeFileSync(path.join(directory, '.env'), envFileContent);
   const child = spawn(
     process.execPath,
     ['--require', require.resolve('tsx/cjs'), path.join(__dirname, 'main.ts')],
-    { cwd: directory, env: {} },
+    { cwd: directory, env },
   );
   closeAfterTest(() => {
     child.kill();
     return rm(directory, { recursive: true });
   });
   return { child, exitCode: once(child, 'exit').then(([code]) => code) };
+}
+
+async function readFirstLogEntry(child) {
+  const [line] = await once(createInterface(child.stdout), 'line');
+  return JSON.parse(line);
 }
 
 test('a malformed setting stops the start and is named', async () => {
@@ -40,10 +45,16 @@ test('SIGTERM lets a request in flight finish and exits with code 0', async () =
     handleFrankfurterRequest(request, response);
   });
   const { child, exitCode } = spawnServer(`PORT=0\nRATES_URL=${upstream.url}/v2\n`);
-  const [firstLogLine] = await once(createInterface(child.stdout), 'line');
+  const { url } = await readFirstLogEntry(child);
 
-  const response = await fetch(`${JSON.parse(firstLogLine).url}/rate?base=EUR&quote=JPY`);
+  const response = await fetch(`${url}/rate?base=EUR&quote=JPY`);
 
   expect((await response.json()).rate).toBe('162.4');
   expect(await exitCode).toBe(0);
+});
+
+test('a blank environment variable unsets the value in .env', async () => {
+  const { child } = spawnServer('PORT=0\nRATES_URL=nonsense\n', { RATES_URL: '' });
+
+  expect(await readFirstLogEntry(child)).toMatchObject({ event: 'listening', upstreams: [] });
 });

@@ -17,6 +17,6 @@ test('the description shows every value of the summary', () => {
     { label: 'Return', value: '20 Jun 2027' },
     { label: 'Nationality', value: 'United Kingdom' },
     { label: 'LHR → HEL', value: '10 Jun 2027, 10:20 to 15:15' },
-    { label: 'HEL → HND', value: '10 Jun 2027, 18:30 to 11 Jun 2027, 13:50' },
+    { label: 'HEL → HND', value: '10 Jun 2027, 18:30\nto 11 Jun 2027, 13:50' },
   ]);
 });

@@ -33,8 +33,8 @@ function formatLocalDateTime(local: LocalDateTime): string {
 
 function describeLeg({ from, to, dep, arr }: TripSummary['legs'][number]): SummaryLine {
   const isSameDay = getDatePart(dep) === getDatePart(arr);
-  const arrival = isSameDay ? getTimePart(arr) : formatLocalDateTime(arr);
-  return { label: `${from} → ${to}`, value: `${formatLocalDateTime(dep)} to ${arrival}` };
+  const arrival = isSameDay ? ` to ${getTimePart(arr)}` : `\nto ${formatLocalDateTime(arr)}`;
+  return { label: `${from} → ${to}`, value: formatLocalDateTime(dep) + arrival };
 }
 
 /** The summary as the user reads it. The record type forces a line for every field. */

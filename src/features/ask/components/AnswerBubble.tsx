@@ -18,7 +18,7 @@ function formatHostName(url: string): string {
 
 function SourceLinks({ answer }: { answer: ChatMessage }): ReactElement {
   return (
-    <View className="border-t border-edge pt-2">
+    <View className="gap-1 border-t border-edge pt-2">
       <Text variant="caption">
         {answer.sources.length > 0
           ? 'AI can be wrong. Check the source:'

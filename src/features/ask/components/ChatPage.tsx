@@ -65,7 +65,7 @@ export function ChatPage({ trip, assistant }: ChatPageProps): ReactElement {
       ) : (
         <IntroHeading
           title="What would you like to know?"
-          description="Answers draw on Runup’s rules for your dates, flights and nationality. Each question is answered on its own, so make it complete."
+          description="Answers draw on Runup’s rules for your dates, flights and nationality. Ask does not remember earlier questions."
         />
       )}
       {!hasDraft && (

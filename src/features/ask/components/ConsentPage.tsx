@@ -26,7 +26,7 @@ export function ConsentPage({ trip }: TripScreenProps): ReactElement {
     >
       <IntroHeading
         title="Ask about this trip"
-        description="Answers come from an outside AI service and can be wrong. Nothing is sent until you ask, and you can turn Ask off again in Settings."
+        description="Answers come from an outside AI service and can be wrong. Nothing is sent until you ask. Turn it off at any time."
       />
       <Disclosure trip={trip} />
     </AskFrame>

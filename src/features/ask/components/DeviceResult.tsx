@@ -33,7 +33,7 @@ export function DeviceResult({
     <FoldingCard
       icon={SECTION_ICONS[section]}
       title={title}
-      detail="Uses details the AI never sees"
+      detail="From this device, not AI"
       isInitiallyExpanded={isInitiallyExpanded}
     >
       <View className="p-4">

@@ -56,8 +56,8 @@ export function Disclosure({ trip }: TripScreenProps): ReactElement {
           questions.
         </Text>
         <Text variant="caption">
-          If you type a name, confirmation number or policy reference that you saved as your own in
-          Runup, it is removed first. The rest of a question is sent as you wrote it.
+          Your saved name, confirmation numbers and policy references are removed from a question.
+          The rest goes as you wrote it.
         </Text>
       </Card>
     </>
