@@ -4,15 +4,16 @@ import { readCsv, writeDataset } from '../files';
 
 type Column = 'iata' | 'icao' | 'name' | 'flight_frequency';
 
-/** Model-labelled: codes that the source lacks or still gives to a former owner. */
+/** Model-labelled: codes that the source lacks, mistypes or still gives to a former owner. */
 const AIRLINE_OVERRIDES: AirlineRecord[] = [
+  ['F9', 'FFT', 'Frontier Airlines'],
   ['RX', 'RXI', 'Riyadh Air'],
   ['ZG', 'TZP', 'ZIPAIR'],
 ];
 
 /** Leaves out alliances ("*A"), booking systems ("1A") and codes with no sign of an operator. */
-function isAirline({ iata, icao, flight_frequency }: Record<Column, string>): boolean {
-  return /^[A-Z2-9][A-Z0-9]$/.test(iata) && (icao !== '' || flight_frequency !== '');
+function isAirline({ iata, icao, name, flight_frequency }: Record<Column, string>): boolean {
+  return /^[A-Z2-9][A-Z0-9]$/.test(iata) && name !== '' && (icao !== '' || flight_frequency !== '');
 }
 
 export function importAirlines(sourceDirectory: string): void {

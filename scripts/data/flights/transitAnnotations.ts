@@ -2,7 +2,7 @@ import type { TransitRule } from '../../../src/reference/flights/transitRules';
 import { listCountries } from '../../../src/reference/places/countries';
 
 /** Our wording of a source rule, and the facts that the source gives only in prose. */
-export type TransitAnnotation = Omit<TransitRule, 'id' | 'via' | 'appliesTo' | 'citation'>;
+export type TransitAnnotation = Omit<TransitRule, 'id' | 'via' | 'citation'>;
 
 /** The EU and Schengen states together are also the EEA plus Switzerland. */
 const EUROPEAN_STATES = listCountries()
@@ -166,6 +166,8 @@ export const TRANSIT_ANNOTATIONS: Record<string, TransitAnnotation[]> = {
     },
     {
       effect: 'note',
+      // Overrides the source's list, because the limit binds every nationality.
+      appliesTo: undefined,
       text: 'At Dublin that means a daytime connection on the same day inside Terminal 2. For any other you enter Ireland.',
     },
   ],
