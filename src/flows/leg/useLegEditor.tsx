@@ -15,7 +15,7 @@ import { suggestNextLeg } from '../../planning/flights/legSuggestions';
 import { useUpdateTrip } from '../../store/hooks';
 import { LegSheet } from './LegSheet';
 
-export interface LegEditor {
+interface LegEditor {
   /** Opens the form for the next leg, or for the first leg of `direction`. */
   addLeg: (direction?: Direction) => void;
   /** Keeps its identity between renders. */

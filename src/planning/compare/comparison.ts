@@ -30,7 +30,7 @@ export interface ComparedOption extends OptionScore {
   tradeOff: string | undefined;
 }
 
-export interface Comparison {
+interface Comparison {
   options: ComparedOption[];
   /** The label of the best fit, or else of the first ranked option. */
   baselineLabel: string | undefined;

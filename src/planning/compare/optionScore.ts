@@ -27,7 +27,7 @@ export interface OptionScore {
   unmetPreferences: string[];
 }
 
-export function countFlag(connections: readonly Connection[], flag: ConnectionFlag): number {
+function countFlag(connections: readonly Connection[], flag: ConnectionFlag): number {
   return connections.filter(({ flags }) => flags.includes(flag)).length;
 }
 

@@ -131,6 +131,15 @@ describe('invalid and uncertain times', () => {
     expect(findFinding(trip, 'overlap')?.status).toBe('fail');
   });
 
+  test('an overlap is found also when a leg starts at an unknown airport', () => {
+    const trip = buildTripWithLegs(
+      'QQQ 06-10T14:00 ICN 06-11T09:00',
+      'ICN 06-11T08:00 HND 06-11T10:30',
+    );
+
+    expect(findFinding(trip, 'overlap')?.status).toBe('fail');
+  });
+
   test('a time that the clocks skip is an error with its reason', () => {
     const trip = buildTripWithLegs('ORD 03-14T02:30 DEN 03-14T05:00');
 

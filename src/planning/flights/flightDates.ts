@@ -6,7 +6,7 @@ import { findHomeboundJourney, findOutboundJourney } from '../route/journeys';
 
 export const DATE_MISMATCH_TITLE = 'Your flights and trip dates differ';
 
-export type TripDates = Pick<Trip, 'departDate' | 'returnDate'>;
+type TripDates = Pick<Trip, 'departDate' | 'returnDate'>;
 
 function getFlightDates(trip: Trip): TripDates {
   const outbound = findOutboundJourney(trip);

@@ -3,7 +3,7 @@ import { findAirline, type Airline } from '../../reference/flights/airlines';
 /** An ICAO or IATA designator, up to four digits and an optional operational suffix. */
 const FLIGHT_NUMBER_PATTERN = /^([A-Z]{2,3}|[A-Z]\d|\d[A-Z])0*([1-9]\d{0,3}[A-Z]?)$/;
 
-export interface FlightNumber {
+interface FlightNumber {
   /** The IATA designator, or the typed one for an airline that the data lacks. */
   airlineCode: string;
   /** Without leading zeros. */

@@ -7,7 +7,7 @@ import { getEntryArea, SCHENGEN_AREA } from '../../reference/places/entryAreas';
 import { listJourneys } from '../route/journeys';
 import { listLayovers, type EntryCause } from './layovers';
 
-export interface LandsideStop {
+interface LandsideStop {
   airport: Airport;
   /** The local date of arrival. */
   date: IsoDate;

@@ -1,4 +1,3 @@
-import { formatDuration } from '../../model/dateFormat';
 import { countMinutesBetween } from '../../model/dates';
 import { NOT_IN_DATA_MESSAGE, type Finding } from '../../model/finding';
 import { getCityName } from '../../reference/places/airports';
@@ -11,18 +10,25 @@ function describeRoute({ leg }: TimedLeg): string {
   return `${getCityName(leg.fromAirport)} to ${getCityName(leg.toAirport)}`;
 }
 
+function hasTimeZone({ from, to }: TimedLeg): boolean {
+  return from !== undefined || to !== undefined;
+}
+
+/** One known end is enough to place a leg in time. At one airport, wall clocks can be compared. */
+function overlapsLeg(timedLeg: TimedLeg, previous: TimedLeg): boolean {
+  if (previous.leg.toAirport === timedLeg.leg.fromAirport)
+    return getGapMinutes(previous, timedLeg) < 0;
+  return hasTimeZone(previous) && hasTimeZone(timedLeg) && timedLeg.departure < previous.arrival;
+}
+
 function checkOverlap(timedLeg: TimedLeg, previous: TimedLeg | undefined): Finding | undefined {
-  if (!previous) return undefined;
-  const isComparable =
-    (previous.to && timedLeg.from) || previous.leg.toAirport === timedLeg.leg.fromAirport;
-  const gapMinutes = getGapMinutes(previous, timedLeg);
-  if (!isComparable || gapMinutes >= 0) return undefined;
+  if (!previous || !overlapsLeg(timedLeg, previous)) return undefined;
   return {
     id: `flights:overlap:${timedLeg.leg.id}`,
     status: 'fail',
     origin: 'entered',
     title: 'Two flights overlap',
-    reason: `${describeRoute(timedLeg)} takes off ${formatDuration(-gapMinutes)} before ${describeRoute(previous)} lands. Check the dates and times of both.`,
+    reason: `${describeRoute(timedLeg)} takes off before ${describeRoute(previous)} lands. Check the dates and times of both.`,
   };
 }
 

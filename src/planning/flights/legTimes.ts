@@ -24,7 +24,7 @@ const MAX_GROUND_MINUTES = 150;
 /** Across the date line a flight can land from one day earlier to two days later. */
 const ARRIVAL_DAY_OFFSETS = [-1, 0, 1, 2];
 
-export interface DurationProblem {
+interface DurationProblem {
   /** False when the duration is positive but does not fit the distance. */
   isImpossible: boolean;
   title: string;

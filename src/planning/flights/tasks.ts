@@ -1,9 +1,11 @@
 import type { TaskDraft } from '../../model/task';
 import type { Trip } from '../../model/trip';
 import type { PlanContext } from '../context';
+import { listDocumentTasks } from '../documents/tasks';
 import { findHomeboundJourney, findOutboundJourney, listJourneys } from '../route/journeys';
 import { listConfirmTasks } from './connection';
 import { getFlightCheck } from './flightCheck';
+import { findLandsideArea } from './transitFindings';
 
 type FlightTask = Omit<TaskDraft, 'inputs' | 'section'>;
 
@@ -50,11 +52,23 @@ function createAssistanceTask({ preferences }: Trip): FlightTask | undefined {
   };
 }
 
+/** Documents has the task of applying for entry to an area, which answers the transit question. */
+function isCoveredByDocuments({ id }: TaskDraft, trip: Trip, context: PlanContext): boolean {
+  const area = findLandsideArea(id);
+  return (
+    area !== undefined &&
+    listDocumentTasks(trip, context).some((task) => task.id === `documents:apply:${area}`)
+  );
+}
+
 const TASK_RULES = [createEntryTask, createSeatTask, createAssistanceTask];
 
 export function listFlightTasks(trip: Trip, context: PlanContext): TaskDraft[] {
   const generalTasks = TASK_RULES.flatMap((createTask) => createTask(trip) ?? []).map(
     (task): TaskDraft => ({ ...task, inputs: '', section: 'Connections' }),
   );
-  return [...generalTasks, ...listConfirmTasks(getFlightCheck(trip, context).findings)];
+  const confirmTasks = listConfirmTasks(getFlightCheck(trip, context).findings).filter(
+    (task) => !isCoveredByDocuments(task, trip, context),
+  );
+  return [...generalTasks, ...confirmTasks];
 }

@@ -11,6 +11,7 @@ import { toLocalDateTime } from '../../reference/places/timeZones';
 import { listConnectionFindings } from './findings';
 import { checkFlights } from './flightCheck';
 import { listLandsideStops } from './landsideStops';
+import { listFlightTasks } from './tasks';
 
 const COLLECTED = { bagsThrough: false };
 
@@ -246,6 +247,15 @@ describe('transit findings', () => {
 
     expect(findings).toContainEqual(findFinding(viaHeathrow, 'transit'));
   });
+});
+
+test.each([
+  ['DEL LHR JFK', true],
+  ['DEL FRA MUC JFK', false],
+])('%s has a transit task besides those of Documents: %s', (route, expected) => {
+  const tasks = listFlightTasks(buildTransitTrip('IN', route), buildContext());
+
+  expect(tasks.some(({ id }) => id.startsWith('flights:transit:'))).toBe(expected);
 });
 
 describe('on any route and passport', () => {

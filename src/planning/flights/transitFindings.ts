@@ -3,7 +3,7 @@ import { NOT_IN_DATA_MESSAGE, type Finding, type Status } from '../../model/find
 import { isPermitValidOn, type Permit } from '../../model/passport';
 import { joinSentences } from '../../model/text';
 import type { Trip } from '../../model/trip';
-import { getNationalityName, getPassportName } from '../../reference/entry/nationalities';
+import { getPassportName } from '../../reference/entry/nationalities';
 import { findOfficialPage } from '../../reference/entry/portals';
 import type { Airport } from '../../reference/places/airports';
 import { getCountryNameInSentence } from '../../reference/places/countries';
@@ -131,6 +131,11 @@ function createTransitFinding(
     inputs: getPassportName(nationality),
   };
   return createRequirementFinding(labels, { ...requirement, reason }, airport, today);
+}
+
+/** The entry area in the id of a landside transit finding. Undefined for any other id. */
+export function findLandsideArea(findingId: string): string | undefined {
+  return /^flights:transit:landside:(\w+)/.exec(findingId)?.[1];
 }
 
 function createExemptionFinding(

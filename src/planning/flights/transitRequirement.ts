@@ -7,7 +7,6 @@ import { getPassportName } from '../../reference/entry/nationalities';
 import {
   findTransitRule,
   listTransitRules,
-  type TransitEffect,
   type TransitRule,
 } from '../../reference/flights/transitRules';
 import type { EntryRequirement } from '../documents/entryRequirement';

@@ -64,15 +64,15 @@ export function getHomeCountry(trip: Trip, profile: Profile): string {
   return profile.homeCountry ?? getOriginCountry(trip);
 }
 
-export function listStayCountries(trip: Trip): string[] {
-  return removeDuplicates([
+export const listStayCountries = memoizeByIdentity((trip: Trip): string[] =>
+  removeDuplicates([
     ...listStays(trip).map(({ airport }) => airport.countryCode),
     trip.destCountry,
-  ]);
-}
+  ]),
+);
 
 /** Countries that the flights touch but that are neither the origin nor a stay. */
-export function listTransitCountries(trip: Trip): string[] {
+export const listTransitCountries = memoizeByIdentity((trip: Trip): string[] => {
   const visitedCountries = [getOriginCountry(trip), ...listStayCountries(trip)];
   const airports = listJourneys(trip).flatMap(({ legs }) =>
     legs.flatMap(({ from, to }) => [from, to]),
@@ -80,7 +80,7 @@ export function listTransitCountries(trip: Trip): string[] {
   return removeDuplicates(airports.flatMap((airport) => airport?.countryCode ?? [])).filter(
     (code) => !visitedCountries.includes(code),
   );
-}
+});
 
 /** True when no stay and no connection crosses a border. */
 export const isDomesticTrip = memoizeByIdentity((trip: Trip): boolean => {
