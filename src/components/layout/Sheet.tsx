@@ -1,5 +1,5 @@
-import type { ReactElement } from 'react';
-import { KeyboardAvoidingView, Modal, Pressable, View } from 'react-native';
+import type { Context, ReactElement } from 'react';
+import { KeyboardAvoidingView, Modal, Pressable, View, VirtualizedList } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SHADOWS, SIZES } from '../../theme/tokens';
 import { FeedbackHost } from '../feedback/FeedbackHost';
@@ -9,6 +9,9 @@ import { PageBody, type PageBodyProps } from './PageBody';
 import { SlideIn } from './SlideIn';
 
 const TOP_MARGIN = 24;
+
+/** React Native's Modal resets it, so that a list inside is not nested. The web's does not. */
+const ParentListContext = VirtualizedList.contextType as Context<unknown>;
 
 interface SheetProps extends PageBodyProps {
   title: string;
@@ -66,7 +69,9 @@ export function Sheet({
               </Text>
               <IconButton icon="close" label="Close" onPress={onClose} />
             </View>
-            <PageBody {...bodyProps} isScrollable={isScrollable} />
+            <ParentListContext value={null}>
+              <PageBody {...bodyProps} isScrollable={isScrollable} />
+            </ParentListContext>
           </View>
         </SlideIn>
       </KeyboardAvoidingView>
