@@ -7,6 +7,15 @@ const runningAppUrl = process.env.E2E_APP_URL;
 const productionUrl = runningAppUrl ?? `http://127.0.0.1:${PORTS.productionApp}`;
 const devUrl = runningAppUrl ?? `http://127.0.0.1:${PORTS.devApp}`;
 
+/** Blank values override a developer's .env, so that tests never reach a real upstream. */
+const STAND_IN_UPSTREAMS = {
+  AI_BASE_URL: '',
+  WEATHER_FORECAST_URL: '',
+  WEATHER_ARCHIVE_URL: '',
+  RATES_URL: '',
+  DEV_ASK_FAILURE: '',
+};
+
 export default defineConfig({
   testDir: 'test/e2e',
   fullyParallel: true,
@@ -30,7 +39,11 @@ export default defineConfig({
         {
           command: 'tsx dev/api/main.ts',
           url: `${API_URL}/health`,
-          env: { PORT: String(PORTS.api), ALLOWED_ORIGINS: `${productionUrl},${devUrl}` },
+          env: {
+            ...STAND_IN_UPSTREAMS,
+            PORT: String(PORTS.api),
+            ALLOWED_ORIGINS: `${productionUrl},${devUrl}`,
+          },
         },
         { command: 'tsx test/e2e/support/serveApps.ts', url: productionUrl, timeout: 900_000 },
       ],
