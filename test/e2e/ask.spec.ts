@@ -16,7 +16,8 @@ function openChat(page: Page) {
 
 async function sendQuestion(page: Page, question: string) {
   await getComposer(page).fill(question);
-  await getButton(page, 'Send question').click();
+  // Chromium reports itself offline on a machine that has only a loopback interface.
+  await getButton(page, 'Try anyway').or(getButton(page, 'Send question')).first().click();
 }
 
 test('acceptance 9: while Ask is off, opening it shows consent and makes no request', async ({
