@@ -5,6 +5,7 @@ import {
   type PropsWithChildren,
   type ReactElement,
 } from 'react';
+import { ScrollView } from 'react-native';
 import { RadioChips } from '../../components/Chips';
 import { ErrorBoundary } from '../../components/ErrorBoundary';
 import { Screen } from '../../components/layout/Screen';
@@ -53,15 +54,17 @@ export function EmergencyScreen({ trip }: TripScreenProps): ReactElement {
   return (
     <Screen title={SECTION_TITLES.Emergency} overline={trip.name}>
       {locations.length > 1 && (
-        <RadioChips
-          label="Country"
-          choices={locations.map(({ countryCode }) => ({
-            value: countryCode,
-            label: getCountryName(countryCode),
-          }))}
-          value={location.countryCode}
-          onChange={setSelectedCountry}
-        />
+        <ScrollView horizontal showsHorizontalScrollIndicator={false}>
+          <RadioChips
+            label="Country"
+            choices={locations.map(({ countryCode }) => ({
+              value: countryCode,
+              label: getCountryName(countryCode),
+            }))}
+            value={location.countryCode}
+            onChange={setSelectedCountry}
+          />
+        </ScrollView>
       )}
       <LocalNumbersSection numbers={getLocalNumbers(location.countryCode, context.today)} />
       <DeferredSections>

@@ -10,7 +10,7 @@ import { SectionHeading } from '../../components/SectionHeading';
 import { TaskRow } from '../../components/TaskRow';
 import { useListEditor } from '../../components/useListEditor';
 import { PolicySheet } from '../../flows/insurance/PolicySheet';
-import type { Finding } from '../../model/finding';
+import { findMostSevere, type Finding } from '../../model/finding';
 import type { Medication } from '../../model/health';
 import { SECTION_TITLES } from '../../model/section';
 import type { Trip } from '../../model/trip';
@@ -73,8 +73,25 @@ export function HealthScreen({ trip }: TripScreenProps): ReactElement {
     removedMessage: 'Medicine removed.',
   });
   const needsTripLength = isTripLengthAssumed(trip) && trip.medications.length > 0;
+  const medicationFindings = listMedicationFindings(trip, context);
+  const notes = listHealthFindings(trip, context);
+  const alert = findMostSevere(
+    [...medicationFindings, ...notes].filter(
+      ({ status }) => status === 'warn' || status === 'fail',
+    ),
+  );
 
   const rows = [
+    ...(alert
+      ? [
+          <Notice
+            key="alert"
+            status={alert.status}
+            title={alert.title}
+            reason="The details are below."
+          />,
+        ]
+      : []),
     <SectionHeading key="insurance" title="Insurance" />,
     <PolicyCard key="policy" trip={trip} onEdit={() => setIsEditingPolicy(true)} />,
     ...renderFindings(trip, listInsuranceFindings(trip, context)),
@@ -99,13 +116,13 @@ export function HealthScreen({ trip }: TripScreenProps): ReactElement {
       label="Add a medicine"
       onPress={() => editItem({ ...NEW_MEDICATION, id: createId() })}
     />,
-    ...renderFindings(trip, listMedicationFindings(trip, context)),
+    ...renderFindings(trip, medicationFindings),
     <SectionHeading
       key="notes"
       title="Health notes"
       hint="A starting point for your doctor or travel clinic, not medical advice."
     />,
-    ...renderFindings(trip, listHealthFindings(trip, context)),
+    ...renderFindings(trip, notes),
   ];
 
   return (

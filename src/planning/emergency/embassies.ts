@@ -107,7 +107,7 @@ export function isOwnCountry(nationality: string, countryCode: string): boolean 
 }
 
 /** The user's nationalities, main one first. With no passport entered, the home country stands in. */
-export function listNationalities(trip: Trip, profile: Profile): string[] {
+function listNationalities(trip: Trip, profile: Profile): string[] {
   if (trip.passports.length === 0) return [getEntryCountry(getHomeCountry(trip, profile))];
   return [...trip.passports]
     .sort((left, right) => Number(right.isPrimary) - Number(left.isPrimary))
@@ -139,9 +139,6 @@ export function listForeignNationalities(
 ): string[] {
   return listNationalities(trip, profile).filter((code) => !isOwnCountry(code, countryCode));
 }
-
-export const EU_PROTECTION_NOTE =
-  'As an EU citizen, you can ask any other EU country’s embassy or consulate for help where your own has none within reach.';
 
 /** Parts of the EU that have a country code of their own. */
 const EU_REGIONS = ['AX', 'GF', 'GP', 'MF', 'MQ', 'RE', 'YT'];

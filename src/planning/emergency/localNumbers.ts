@@ -58,8 +58,11 @@ function toCalls(lines: EmergencyLine[], disputedServices: EmergencyService[]): 
   });
 }
 
-/** A general number with no condition is enough. Otherwise each service has its own first line. */
-function selectMainLines(lines: EmergencyLine[]): EmergencyLine[] {
+/** A general number with no condition stands for every service on which the sources agree. */
+function selectMainLines(
+  lines: EmergencyLine[],
+  disputedServices: EmergencyService[],
+): EmergencyLine[] {
   const firstLines = EMERGENCY_SERVICES.flatMap((service) => {
     const [first, ...alternatives] = lines.filter((line) => line[0] === service);
     if (!first || service === 'other') return [];
@@ -68,7 +71,8 @@ function selectMainLines(lines: EmergencyLine[]): EmergencyLine[] {
   });
   const [first] = firstLines;
   if (!first) return lines;
-  return first[0] === 'general' && !first[2] ? [first] : firstLines;
+  if (first[0] !== 'general' || first[2]) return firstLines;
+  return firstLines.filter((line) => line === first || disputedServices.includes(line[0]));
 }
 
 export function getLocalNumbers(countryCode: string, today: IsoDate): LocalNumbers {
@@ -79,7 +83,7 @@ export function getLocalNumbers(countryCode: string, today: IsoDate): LocalNumbe
     pages = [],
   } = findEmergencyNumbers(countryCode) ?? {};
   const disputedServices = conflicts.map(([service]) => service);
-  const mainLines = selectMainLines(lines);
+  const mainLines = selectMainLines(lines, disputedServices);
   const mainCalls = toCalls(mainLines, disputedServices);
   const citations = pages.map(citeAdvicePage);
   const isOutdated = citations.some((citation) => isCitationOutdated(citation, today));
@@ -110,7 +114,7 @@ export function listServiceCalls(
   numbers: LocalNumbers,
   service: EmergencyService,
 ): EmergencyCall[] {
-  return [...numbers.mainCalls, ...numbers.conflictingCalls].filter(({ services }) =>
-    services.includes(service),
+  return [...numbers.mainCalls, ...numbers.otherCalls, ...numbers.conflictingCalls].filter(
+    ({ services }) => services.includes(service),
   );
 }

@@ -10,7 +10,13 @@ import { buildCountryPlan, type CountryEmergencyPlan } from './emergencyPlan';
 import { findInsurerHotline } from './hotlines';
 import { listServiceCalls } from './localNumbers';
 import type { EmergencyLocation } from './locations';
-import { describeLeg, listRecentLegs, listTicketChanges, listUpcomingLegs } from './tripFlights';
+import {
+  describeLeg,
+  listMissableLegs,
+  listRecentLegs,
+  listTicketChanges,
+  listUpcomingLegs,
+} from './tripFlights';
 
 type PhoneEntry = Omit<Contact, 'id'>;
 
@@ -153,7 +159,7 @@ function describeTickets(trip: Trip, legs: Leg[]): string {
 
 function listMissedFlightSteps(input: PlaybookInput): PlaybookStep[] {
   const { trip, today } = input;
-  const legs = listUpcomingLegs(trip, today);
+  const legs = listMissableLegs(trip, today);
   return [
     {
       text: `Go to the airline’s desk, and phone it while you queue.${describeLegs(legs)}`,

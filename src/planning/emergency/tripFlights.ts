@@ -1,4 +1,4 @@
-import { getDatePart, type IsoDate } from '../../model/dates';
+import { addDays, getDatePart, type IsoDate } from '../../model/dates';
 import type { Leg } from '../../model/leg';
 import type { Trip } from '../../model/trip';
 import { getCityName } from '../../reference/places/airports';
@@ -16,6 +16,12 @@ export function listTicketChanges(trip: Trip): Leg[] {
 
 function listLegs(journey: Journey | undefined): Leg[] {
   return journey?.legs.map(({ leg }) => leg) ?? [];
+}
+
+/** Like `listUpcomingLegs`, but a flight missed last night still counts after midnight. */
+export function listMissableLegs(trip: Trip, today: IsoDate): Leg[] {
+  const fliesToday = trip.legs.some(({ depLocal }) => getDatePart(depLocal) === today);
+  return listUpcomingLegs(trip, fliesToday ? today : addDays(today, -1));
 }
 
 /** The legs of the journey that is under way or comes next, or else of the last one. */

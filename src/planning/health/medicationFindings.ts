@@ -30,7 +30,7 @@ const EFFECT_PHRASES: Record<RuleEffect, string> = {
 
 const REGULATIONS_LINK: Link = { label: 'Rules by country', url: COUNTRY_REGULATIONS_URL };
 
-export function formatMedicationNames(medications: readonly Medication[]): string {
+function formatMedicationNames(medications: readonly Medication[]): string {
   return formatList(medications.map(({ name }) => name));
 }
 
@@ -44,9 +44,8 @@ function describeIngredients(medication: Medication): string | undefined {
     : undefined;
 }
 
-function getAuthorityLink({ countryCode, authorityUrl }: CountryRestrictions): Link | undefined {
-  const label = `Official rules of ${getCountryNameInSentence(countryCode)}`;
-  return authorityUrl ? { label, url: authorityUrl } : undefined;
+function getAuthorityLink({ authorityUrl }: CountryRestrictions): Link | undefined {
+  return authorityUrl ? { label: 'The country’s own rules', url: authorityUrl } : undefined;
 }
 
 function createCountryRuleFinding(
@@ -63,17 +62,18 @@ function createCountryRuleFinding(
 
   let status: Status = 'warn';
   if (rule.effect === 'banned') status = 'fail';
-  else if (isLayover && rule.exemptsAirside) status = 'verify';
   else if (isGeneral && rule.effect === 'conditions' && !exceedsLimit) status = 'info';
+  else if (isLayover && (isGeneral || rule.exemptsAirside)) status = 'verify';
 
   const layoverSentence = rule.exemptsAirside
     ? 'You only connect there, so this applies if you pass immigration.'
     : 'You only connect there, but its rules can still apply.';
   const sentences = [
     rule.text,
-    exceedsLimit && `You plan to carry ${supplyDays} days’ supply, which is over that limit.`,
+    exceedsLimit && `You plan to carry ${supplyDays} days’ supply, which is over the limit.`,
     isLayover && layoverSentence,
     ...(isGeneral ? [] : medications.map(describeIngredients)),
+    status === 'fail' && 'Ask your doctor about an alternative before you stop taking anything.',
   ];
   return createRuleFinding(
     {

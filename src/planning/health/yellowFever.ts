@@ -49,7 +49,8 @@ function evaluateArrival(arrival: RouteStop, earlierStops: RouteStop[]): Arrival
   const outcomes = listYellowFeverRules(arrival.countryCode).map((rule) =>
     evaluateRule(rule, earlierStops),
   );
-  const strictest = findMostSevere(outcomes);
+  // Of two rules with the same outcome the second is described, because it is the wider one.
+  const strictest = findMostSevere([...outcomes].reverse());
   if (!strictest) return [];
   const isDisputed = outcomes.some(({ status }) => status !== strictest.status);
   const status = arrival.isLayover && strictest.status === 'warn' ? 'verify' : strictest.status;

@@ -22,7 +22,7 @@ export function CallRow({ name, phone, note, icon, onEdit }: CallRowProps): Reac
     <ListRow
       icon={icon}
       title={name}
-      detail={note ? `${phone} · ${note}` : phone}
+      detail={note ? `${phone}\n${note}` : phone}
       actionIcon="call"
       onPress={() => dialNumber(phone)}
       trailing={

@@ -27,7 +27,7 @@ export function CallTile({ call }: { call: EmergencyCall }): ReactElement {
           {label}
         </Text>
         <Text
-          variant={phone.length > MAX_SHORT_NUMBER_LENGTH ? 'section' : 'code'}
+          variant={phone.length > MAX_SHORT_NUMBER_LENGTH ? 'heading' : 'code'}
           tone="on-danger"
         >
           {phone}

@@ -29,9 +29,16 @@ function EntryText({
       >
         {entry.label}
       </Text>
-      <Text variant={isLarge ? 'numeral' : 'row'} tone="title">
-        {entry.lines.join('\n')}
-      </Text>
+      {entry.lines.map((line, index) => (
+        <Text
+          key={index}
+          variant={isLarge ? 'numeral' : 'row'}
+          tone="title"
+          className={isLarge && index > 0 ? 'mt-3' : ''}
+        >
+          {line}
+        </Text>
+      ))}
     </View>
   );
 }
