@@ -6,7 +6,8 @@ import {
 import { readCsv, writeDataset } from '../files';
 import { ADVICE_SOURCES } from '../health/advice';
 
-const PHONE_NOTES: Record<string, string> = { US: 'Listed with office hours' };
+const UNDATED_NOTE = 'Verify: from an undated list';
+const PHONE_NOTES: Record<string, string> = { US: 'Verify: undated, and listed with office hours' };
 
 export function importMinistries(embassyDirectory: string): void {
   writeDataset('emergency/ministries.json', {
@@ -24,7 +25,7 @@ export function importMinistries(embassyDirectory: string): void {
       country: row.country,
       directoryUrl: row.directory_url,
       phone: row.home_consular_phone || undefined,
-      phoneNote: PHONE_NOTES[row.country],
+      phoneNote: row.home_consular_phone ? (PHONE_NOTES[row.country] ?? UNDATED_NOTE) : undefined,
     })),
   });
   writeDataset('emergency/ukConsularPages.json', {

@@ -36,11 +36,16 @@ export interface Embassy {
   isAbroad?: boolean;
   /** True for an office that usually cannot issue travel documents. */
   hasLimitedServices?: boolean;
+  /** True for an old record in a country where many missions have closed. */
+  mayBeClosed?: boolean;
   /** False for bundled details, which are always to be verified. */
   isSaved: boolean;
   /** "Wikidata, Nov 2022" or "Saved by you on 8 Jan 2027" */
   provenance: string;
 }
+
+/** Model-labelled. */
+const HOSTS_WITH_CLOSURES = ['AF', 'KP', 'LY', 'SD', 'SY', 'YE'];
 
 function describeMission(mission: Mission, { countryCode, airport }: EmergencyLocation): Embassy {
   const { sender, host, kind, city, coordinates, address, phone, afterHoursPhone, website } =
@@ -63,12 +68,13 @@ function describeMission(mission: Mission, { countryCode, airport }: EmergencyLo
     distanceKm: airport && coordinates && getDistanceKm(airport, coordinates),
     isAbroad,
     hasLimitedServices: kind === 'H' || kind === 'A',
+    mayBeClosed: mission.source === 'wikidata' && HOSTS_WITH_CLOSURES.includes(host),
     isSaved: false,
     provenance: `${sourceName}, ${formatShortMonth(dataDate)} ${dataDate.slice(0, 4)}`,
   };
 }
 
-export function describeSavedEmbassy(saved: SavedEmbassy): Embassy {
+function describeSavedEmbassy(saved: SavedEmbassy): Embassy {
   const { id, name, phone, address, hostCountry, savedOn } = saved;
   return {
     id,
@@ -107,7 +113,7 @@ export function isOwnCountry(nationality: string, countryCode: string): boolean 
 }
 
 /** The user's nationalities, main one first. With no passport entered, the home country stands in. */
-function listNationalities(trip: Trip, profile: Profile): string[] {
+export function listNationalities(trip: Trip, profile: Profile): string[] {
   if (trip.passports.length === 0) return [getEntryCountry(getHomeCountry(trip, profile))];
   return [...trip.passports]
     .sort((left, right) => Number(right.isPrimary) - Number(left.isPrimary))

@@ -206,6 +206,18 @@ describe('the plan and its tasks', () => {
     expect(listEmergencyTasks(trip, buildContext({ profile }))).toEqual([]);
   });
 
+  it('has no embassy task for a citizen of the destination', () => {
+    const passports = [
+      buildPassport({ nationality: 'US' }),
+      buildPassport({ nationality: 'IT', isPrimary: false }),
+    ];
+    const tasks = listEmergencyTasks(
+      buildTrip({ originAirport: 'JFK', destAirport: 'FCO', passports }),
+      context,
+    );
+    expect(tasks.map(({ id }) => id)).toEqual(['emergency:contact']);
+  });
+
   it('builds the summary and the tasks without loading the embassy table', () => {
     jest.isolateModules(() => {
       const loadTable = jest.fn(() => ({ records: [] }));

@@ -3,7 +3,7 @@ import type { Trip } from '../../model/trip';
 import { formatCountryList } from '../../reference/places/countries';
 import type { PlanContext } from '../context';
 import { isDomesticTrip, listStayCountries } from '../route/stays';
-import { findSavedEmbassy, listForeignNationalities } from './embassies';
+import { findSavedEmbassy, isOwnCountry, listNationalities } from './embassies';
 
 /** Each task is listed only until the details that it asks for are saved. */
 export function listEmergencyTasks(trip: Trip, { profile }: PlanContext): TaskDraft[] {
@@ -18,9 +18,11 @@ export function listEmergencyTasks(trip: Trip, { profile }: PlanContext): TaskDr
       section: 'Emergency',
     });
   }
+  const nationalities = listNationalities(trip, profile);
   const countryCodes = listStayCountries(trip).filter(
     (code) =>
-      listForeignNationalities(trip, profile, code).length > 0 && !findSavedEmbassy(trip, code),
+      !nationalities.some((nationality) => isOwnCountry(nationality, code)) &&
+      !findSavedEmbassy(trip, code),
   );
   if (countryCodes.length > 0 && !isDomesticTrip(trip)) {
     tasks.push({

@@ -31,7 +31,7 @@ export const COORDINATE_SCALE = 100;
  * without trailing empty fields. A website that is not a URL fills the sender's website pattern.
  */
 export type CityRecord = [host: string, city: string, position: number[], entries: string[]];
-export type WebsitePatternRecord = [sender: string, pattern: string];
+type WebsitePatternRecord = [sender: string, pattern: string];
 /** Space-separated senders that have no mission in `country`, by the host that serves it. */
 export type AccreditationRecord = [country: string, sendersByHost: Record<string, string>];
 

@@ -4,7 +4,7 @@ import { normalizeText } from '../../model/text';
 import type { Dataset } from '../dataset';
 
 /** Classes that many countries control. */
-export const CONTROLLED_CLASSES = [
+const CONTROLLED_CLASSES = [
   'opioid',
   'stimulant',
   'sedative',
@@ -23,7 +23,7 @@ export const SUBSTANCE_CLASSES = [
   'skin',
   'other',
 ] as const;
-export type SubstanceClass = (typeof SUBSTANCE_CLASSES)[number];
+type SubstanceClass = (typeof SUBSTANCE_CLASSES)[number];
 
 export type SubstanceRecord = [name: string, substanceClass: SubstanceClass, aliases: string[]];
 

@@ -35,6 +35,7 @@ export function EmbassyCard({ embassy, airportCode, onSave }: EmbassyCardProps):
     distanceKm !== undefined &&
       `About ${formatDistance(distanceKm, units)} from ${airportCode} airport.`,
     embassy.isAbroad && 'It is in another country or territory.',
+    embassy.mayBeClosed && 'Many embassies here have closed or moved abroad.',
     embassy.hasLimitedServices && 'It may not issue travel documents.',
   ].filter(Boolean);
   const saveLabel = isSaved ? 'Edit' : 'Save';
