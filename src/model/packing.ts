@@ -71,7 +71,7 @@ export const tripPackingSchema = object({
   weather: weatherSnapshotSchema.optional().default(undefined),
   expectedWeather: weatherExpectationSchema.optional().default(undefined),
 });
-export type TripPacking = InferType<typeof tripPackingSchema>;
+type TripPacking = InferType<typeof tripPackingSchema>;
 
 export const EMPTY_PACKING: TripPacking = { items: [] };
 

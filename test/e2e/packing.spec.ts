@@ -9,6 +9,7 @@ async function openPacking(page: Page, today?: string) {
   await openApp(page, { trips: [PARIS_WEEKEND], today });
   await getButton(page, PARIS_WEEKEND.name).click();
   await openSection(page, 'Packing');
+  await expect(getItem(page, 'Passport')).toBeVisible();
   await expect(getButton(page, 'Refresh weather')).toBeEnabled();
 }
 

@@ -1,4 +1,4 @@
-import { useCallback, useEffect, useState, type ReactElement } from 'react';
+import { useCallback, useDeferredValue, useEffect, useState, type ReactElement } from 'react';
 import { showToast } from '../../components/feedback/feedbackStore';
 import { IconButton } from '../../components/IconButton';
 import { Screen } from '../../components/layout/Screen';
@@ -33,6 +33,8 @@ export function PackingScreen({ trip }: TripScreenProps): ReactElement {
   const [selectedBag, setSelectedBag] = useState<Bag>('carry');
   const [foldedKeys, setFoldedKeys] = useState(() => listFinishedGroupKeys(entries.listed));
   const [sheet, setSheet] = useState<OpenSheet>();
+  // The list loads Reanimated on first use, so the first frame shows only what is above it.
+  const isListReady = useDeferredValue(true, false);
   const bag = hasCheckedBag(trip) ? selectedBag : 'carry';
   const editedEntry =
     sheet?.kind === 'item' && entries.listed.find(({ id }) => id === sheet.itemId);
@@ -50,6 +52,7 @@ export function PackingScreen({ trip }: TripScreenProps): ReactElement {
     ({ id }: PackingEntry) => setSheet({ kind: 'item', itemId: id }),
     [],
   );
+  const editBag = useCallback((editedBag: Bag) => setSheet({ kind: 'bag', bag: editedBag }), []);
   const closeSheet = (): void => setSheet(undefined);
 
   function saveNewItem(details: ItemDetails): boolean {
@@ -61,11 +64,15 @@ export function PackingScreen({ trip }: TripScreenProps): ReactElement {
     return true;
   }
 
+  const header = (
+    <PackingHeader trip={trip} selectedBag={bag} onSelectBag={setSelectedBag} onEditBag={editBag} />
+  );
+
   return (
     <Screen
       title={SECTION_TITLES.Packing}
       overline={trip.name}
-      isScrollable={false}
+      isScrollable={!isListReady}
       headerAction={
         <IconButton
           icon="ellipsis-horizontal"
@@ -75,24 +82,21 @@ export function PackingScreen({ trip }: TripScreenProps): ReactElement {
       }
       addAction={{ label: 'Add item', onPress: () => setSheet({ kind: 'newItem' }) }}
     >
-      <ItemList
-        tripId={trip.id}
-        load={getBagLoads(trip, context)[bag]}
-        foldedKeys={foldedKeys}
-        onToggleGroup={toggleGroup}
-        onEdit={editEntry}
-        header={
-          <PackingHeader
-            trip={trip}
-            selectedBag={bag}
-            onSelectBag={setSelectedBag}
-            onEditBag={(editedBag) => setSheet({ kind: 'bag', bag: editedBag })}
-          />
-        }
-        footer={
-          <PackingFooter plan={getPackingPlan(trip, context)} refusedEntries={entries.refused} />
-        }
-      />
+      {isListReady ? (
+        <ItemList
+          tripId={trip.id}
+          load={getBagLoads(trip, context)[bag]}
+          foldedKeys={foldedKeys}
+          onToggleGroup={toggleGroup}
+          onEdit={editEntry}
+          header={header}
+          footer={
+            <PackingFooter plan={getPackingPlan(trip, context)} refusedEntries={entries.refused} />
+          }
+        />
+      ) : (
+        header
+      )}
       {editedEntry && <EditItemSheet trip={trip} entry={editedEntry} onClose={closeSheet} />}
       {sheet?.kind === 'newItem' && (
         <ItemSheet

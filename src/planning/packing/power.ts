@@ -122,7 +122,7 @@ export function listPowerChecks(trip: Trip, profile: Profile): PowerCheck[] {
     .map((code) => checkPower(homeCountryCode, code));
 }
 
-export interface AdapterNeed {
+interface AdapterNeed {
   /** Empty when the sockets are unknown. */
   socketTypes: PlugType[];
   /** "Japan and South Korea" */

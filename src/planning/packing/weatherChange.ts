@@ -44,7 +44,7 @@ function describeEffect(verb: string, items: readonly Suggestion[]): string[] {
   return names.length > 0 ? [`${verb} ${formatList(names)}`] : [];
 }
 
-export interface WeatherChange {
+interface WeatherChange {
   /** "Rain now likely on Tuesday" */
   cause: string;
   /** "Rain now likely on Tuesday: added a rain jacket" */

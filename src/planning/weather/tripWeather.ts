@@ -12,7 +12,7 @@ import { findAirport, getCityName, type Airport } from '../../reference/places/a
 import { getTripEndDate } from '../route/tripDates';
 import { getAirportTypicalWeather, listDates } from './typicalWeather';
 
-export const FORECAST_LEAD_DAYS = 10;
+const FORECAST_LEAD_DAYS = 10;
 
 export interface TripWeatherDay extends DailyWeather {
   kind: SnapshotDay['kind'] | 'typical';

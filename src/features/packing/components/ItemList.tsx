@@ -1,8 +1,6 @@
 import { useCallback, useMemo, type ReactElement } from 'react';
-import { View } from 'react-native';
 import { Gesture } from 'react-native-gesture-handler';
 import ReorderableList, { type ReorderableListReorderEvent } from 'react-native-reorderable-list';
-import { FoldingHeader } from '../../../components/FoldingCard';
 import { useContentPadding } from '../../../components/layout/PageBody';
 import { Text } from '../../../components/Text';
 import { CATEGORY_LABELS } from '../../../model/packing';
@@ -12,6 +10,7 @@ import type { PackingEntry } from '../../../planning/packing/packingList';
 import { useUnits, useUpdateTrip } from '../../../store/hooks';
 import { SIZES } from '../../../theme/tokens';
 import { buildRows, resolveDrop, type PackingRow } from '../listRows';
+import { GroupHeader } from './GroupHeader';
 import { ItemRow } from './ItemRow';
 
 const DRAG_THRESHOLD = 6;
@@ -76,16 +75,13 @@ export function ItemList({
           onEdit={onEdit}
         />
       ) : (
-        <View
-          className={`mt-3 rounded-t-card border border-edge bg-card ${row.isExpanded ? '' : 'rounded-b-card'}`}
-        >
-          <FoldingHeader
-            title={CATEGORY_LABELS[row.category]}
-            badge={{ status: 'neutral', label: `${row.packedCount}/${row.totalCount}` }}
-            isExpanded={row.isExpanded}
-            onToggle={() => onToggleGroup(row.key)}
-          />
-        </View>
+        <GroupHeader
+          groupKey={row.key}
+          title={CATEGORY_LABELS[row.category]}
+          progress={`${row.packedCount}/${row.totalCount}`}
+          isExpanded={row.isExpanded}
+          onToggle={onToggleGroup}
+        />
       ),
     [units, handleTick, onEdit, onToggleGroup],
   );

@@ -1,4 +1,4 @@
-import { useDeferredValue, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Notice } from '../../../components/Notice';
 import { formatList } from '../../../model/text';
@@ -13,10 +13,7 @@ interface PackingFooterProps {
   refusedEntries: PackingEntry[];
 }
 
-export function PackingFooter({ plan, refusedEntries }: PackingFooterProps): ReactElement | null {
-  // The cards start off screen, so the first frame does not wait for them.
-  const isReady = useDeferredValue(true, false);
-  if (!isReady) return null;
+export function PackingFooter({ plan, refusedEntries }: PackingFooterProps): ReactElement {
   return (
     <View className="mt-3 gap-3">
       {refusedEntries.length > 0 && (

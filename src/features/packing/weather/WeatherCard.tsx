@@ -16,6 +16,9 @@ import { WeatherChart } from './WeatherChart';
 import { createWeatherQuery } from './weatherQuery';
 import { describeWeatherSources, summarizeWeather } from './weatherText';
 
+/** The card mounts again when the list does, which must not repeat the request. */
+const REMOUNT_GRACE_MS = 5000;
+
 interface WeatherCardProps {
   tripId: string;
   weather: TripWeather;
@@ -37,6 +40,7 @@ export const WeatherCard = memo(function WeatherCard({
   const { isFetching, isError, refetch } = useQuery({
     ...createWeatherQuery(tripId, request, services, store),
     enabled: fetchWeather,
+    staleTime: REMOUNT_GRACE_MS,
   });
   const credit = weather.snapshot?.credit;
 
