@@ -33,8 +33,9 @@ export function useConfirmationReader(onResult: (result: ReadResult) => void): C
   async function readPickedFile(): Promise<void> {
     const file = await pickFile();
     if (!file) return;
-    if (file.byteCount > MAX_SOURCE_BYTES) reportFailure('tooLarge');
-    else await readSource(await file.readBytes());
+    if (file.byteCount <= MAX_SOURCE_BYTES) return readSource(await file.readBytes());
+    file.discard();
+    reportFailure('tooLarge');
   }
 
   function readText(text: string): void {

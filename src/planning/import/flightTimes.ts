@@ -1,3 +1,4 @@
+import { removeDuplicates } from '../../model/collections';
 import {
   addDays,
   countMinutesBetween,
@@ -14,6 +15,7 @@ import {
 } from '../../model/dates';
 import { getDistanceKm } from '../../model/geo';
 import { findCurrentOrFormerAirport } from '../../reference/import/formerAirports';
+import { listAirports } from '../../reference/places/airports';
 import { toInstant, toLocalDateTime } from '../../reference/places/timeZones';
 import type { FlightReservation } from './reservation';
 
@@ -60,6 +62,19 @@ function listSeasonalOffsets(zone: string, date: IsoDate): number[] {
   const year = Math.max(Number(date.slice(0, 4)), FIRST_ZONE_RULE_YEAR);
   return [`${year}-01-15T12:00`, `${year}-07-15T12:00`].map((local) =>
     countMinutesBetween(toInstant(local, zone), Date.parse(`${local}:00Z`)),
+  );
+}
+
+/** False for UTC in an unknown country, and for an offset that the country never uses. */
+export function canOffsetBeLocal(
+  { date, offsetMinutes }: Timestamp,
+  countryCode: string | undefined,
+): boolean {
+  if (!date || offsetMinutes === undefined) return true;
+  const airports = listAirports().filter((airport) => airport.countryCode === countryCode);
+  if (airports.length === 0) return offsetMinutes !== 0;
+  return removeDuplicates(airports.map(({ tz }) => tz)).some((zone) =>
+    listSeasonalOffsets(zone, date).includes(offsetMinutes),
   );
 }
 

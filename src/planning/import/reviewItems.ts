@@ -228,7 +228,7 @@ export function listMissingFields(item: ReviewItem): string[] {
           'arrival airport': item.leg.toAirport,
           'departure date': getDatePart(item.leg.depLocal),
           'departure time': getTimePart(item.leg.depLocal),
-          'arrival time': getTimePart(item.leg.arrLocal),
+          [item.formDefaults ? 'arrival date' : 'arrival time']: getTimePart(item.leg.arrLocal),
         }
       : { name: item.booking.title, 'check-in date': item.booking.start };
   return Object.entries(values).flatMap(([label, value]) => (value ? [] : label));

@@ -39,7 +39,8 @@ function readCode(fullCode: string, context: ReadContext): FlightReservation[] {
   const code = hasOwnData ? fullCode.slice(0, MANDATORY_LENGTH) : fullCode;
   const issueDate = findIssueDate(code, context);
   const earliestDate = issueDate ?? getEarliestDate(context);
-  return (decode(code, LEAP_YEAR).data?.legs ?? []).map((leg) => {
+  const referenceYear = issueDate ? Number(issueDate.slice(0, 4)) : LEAP_YEAR;
+  return (decode(code, referenceYear).data?.legs ?? []).map((leg) => {
     const decodedDate = toUtcDate(leg.flightDate);
     // Day 000 and days past 366 decode into another year.
     const isValidDay = issueDate !== undefined || decodedDate?.startsWith(`${LEAP_YEAR}`);

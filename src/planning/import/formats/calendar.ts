@@ -15,7 +15,7 @@ import { isAboutGroundTravel, readFlights, readSingleFlight } from '../text/read
 import { readLodgingDetails, readLodgings } from '../text/readLodgings';
 import { tokenize } from '../text/tokenize';
 import type { Line } from '../text/tokens';
-import { parseJsonLd } from './json';
+import { parseJson } from './json';
 import { readSchemaOrg } from './schemaOrg';
 
 const MS_PER_SECOND = 1000;
@@ -77,13 +77,16 @@ function listEvents(calendar: ICAL.Component): CalendarEvent[] {
     const event = new ICAL.Event(component, { exceptions: [] });
     const startProperty = component.getFirstProperty('dtstart');
     const endProperty = component.getFirstProperty('dtend') ?? startProperty;
+    const start = readEventTime(event.startDate, startProperty?.getParameter('tzid'));
+    // A duration gives the local time at the other end only from a start that is a known instant.
     const hasEnd =
-      startProperty && (component.hasProperty('dtend') || component.hasProperty('duration'));
+      component.hasProperty('dtend') ||
+      (component.hasProperty('duration') && start.instant !== undefined);
     return {
       summary: getText('summary'),
       location: getText('location'),
       description: getText('description'),
-      start: readEventTime(event.startDate, startProperty?.getParameter('tzid')),
+      start,
       end: readEventTime(hasEnd ? event.endDate : null, endProperty?.getParameter('tzid')),
       embeddedJson: component
         .getAllProperties()
@@ -98,8 +101,10 @@ function listEvents(calendar: ICAL.Component): CalendarEvent[] {
 }
 
 function parseEvents(text: string): CalendarEvent[] {
-  // ical.js would read a time that ends in a lower-case "z" as a local time.
-  const source = text.replace(/\d{8}t\d{6}z?/g, (timestamp) => timestamp.toUpperCase());
+  // ical.js rejects trailing spaces, and reads a time that ends in a lower-case "z" as local.
+  const source = text
+    .replace(/[ \t]{1,80}$(?!\n[ \t])/gm, '')
+    .replace(/\d{8}t\d{6}z?/g, (timestamp) => timestamp.toUpperCase());
   const parsed = ICAL.parse(source);
   const calendars: unknown[][] = typeof parsed[0] === 'string' ? [parsed] : parsed;
   return calendars.flatMap((calendar) => listEvents(new ICAL.Component(calendar)));
@@ -152,7 +157,7 @@ function readEvent(event: CalendarEvent, outerContext: ReadContext): Reservation
     ...outerContext,
     referenceDate: event.start.date ?? outerContext.referenceDate,
   };
-  const markedUp = readSchemaOrg(event.embeddedJson.map(parseJsonLd), context);
+  const markedUp = readSchemaOrg(event.embeddedJson.map(parseJson), context);
   if (markedUp.length > 0) return markedUp;
 
   const lines = tokenize([event.summary, event.location, event.description].join('\n'), context);

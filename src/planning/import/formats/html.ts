@@ -1,5 +1,5 @@
 import { Parser } from 'htmlparser2';
-import { parseJsonLd, type JsonObject } from './json';
+import { parseJson, type JsonObject } from './json';
 
 /** Struck-through text is an old time or price that the page replaces. */
 const HIDDEN_TAGS = new Set(['script', 'style', 'title', 'template', 'del', 's', 'strike']);
@@ -7,7 +7,7 @@ const HIDDEN_STYLE = /line-through/i;
 const BLOCK_TAG =
   /^(?:p|div|br|hr|tr|li|d[dt]|h\d|table|section|article|header|footer|address|blockquote|center|pre)$/;
 /** Bounds the text of a microdata property, so that nested properties stay linear. */
-const MAX_PROPERTY_CHUNK_COUNT = 50;
+const MAX_PROPERTY_LENGTH = 500;
 
 export interface HtmlContent {
   /** JSON-LD blocks and top-level microdata items. */
@@ -24,6 +24,7 @@ interface OpenElement {
   /** Receives the element's text when it closes. */
   onText?: (text: string) => void;
   firstChunkIndex: number;
+  textOffset: number;
 }
 
 function getSeparator(tagName: string): string {
@@ -40,8 +41,10 @@ export function parseHtml(html: string): HtmlContent {
     isHidden: false,
     isPreformatted: false,
     firstChunkIndex: 0,
+    textOffset: 0,
   };
   const stack: OpenElement[] = [];
+  let textLength = 0;
 
   function openElement(tagName: string, attributes: Record<string, string>): void {
     const parent = stack.at(-1) ?? root;
@@ -51,6 +54,7 @@ export function parseHtml(html: string): HtmlContent {
         parent.isHidden || HIDDEN_TAGS.has(tagName) || HIDDEN_STYLE.test(attributes.style ?? ''),
       isPreformatted: parent.isPreformatted || tagName === 'pre',
       firstChunkIndex: allChunks.length,
+      textOffset: textLength,
     };
     const propertyName = attributes.itemprop?.toLowerCase();
     const addProperty = (value: unknown): void => {
@@ -59,7 +63,7 @@ export function parseHtml(html: string): HtmlContent {
     };
 
     if (attributes.type?.toLowerCase() === 'application/ld+json') {
-      element.onText = (text) => items.push(parseJsonLd(text));
+      element.onText = (text) => items.push(parseJson(text));
     } else if ('itemscope' in attributes || attributes.itemtype) {
       element.scope = Object.assign(Object.create(null), { '@type': [attributes.itemtype] });
       addProperty(element.scope);
@@ -79,13 +83,13 @@ export function parseHtml(html: string): HtmlContent {
     ontext(text) {
       const { isHidden, isPreformatted } = stack.at(-1) ?? root;
       allChunks.push(text);
+      textLength += text.length;
       if (!isHidden) visibleChunks.push(isPreformatted ? text : text.replace(/\s+/g, ' '));
     },
     onclosetag(tagName) {
-      const { onText, firstChunkIndex } = stack.pop() ?? root;
-      onText?.(
-        allChunks.slice(firstChunkIndex, firstChunkIndex + MAX_PROPERTY_CHUNK_COUNT).join(''),
-      );
+      const { onText, firstChunkIndex, textOffset } = stack.pop() ?? root;
+      if (tagName === 'script' || textLength - textOffset <= MAX_PROPERTY_LENGTH)
+        onText?.(allChunks.slice(firstChunkIndex).join(''));
       visibleChunks.push(getSeparator(tagName));
     },
   }).end(html);

@@ -5,25 +5,23 @@ export function isJsonObject(value: unknown): value is JsonObject {
   return typeof value === 'object' && value !== null && !Array.isArray(value);
 }
 
-/** Lower-cases keys, because senders write both `checkinTime` and `checkInTime`. */
-export function parseJson(text: string): unknown {
-  return JSON.parse(text, (_key, value: unknown) =>
-    isJsonObject(value)
-      ? Object.fromEntries(Object.entries(value).map(([key, item]) => [key.toLowerCase(), item]))
-      : value,
-  );
+function lowerCaseKeys(_key: string, value: unknown): unknown {
+  if (!isJsonObject(value)) return value;
+  return Object.fromEntries(Object.entries(value).map(([key, item]) => [key.toLowerCase(), item]));
 }
 
-/** Mends the usual faults of generated JSON-LD: raw line ends, and missing or trailing commas. */
-export function parseJsonLd(text: string): unknown {
+/**
+ * The top-level values of `text`, or undefined when it is not JSON. Accepts the usual faults of
+ * generated JSON: raw line ends, missing or trailing commas, and `checkInTime` for `checkinTime`.
+ */
+export function parseJson(text: string): unknown[] | undefined {
   const json = `[${text}]`
-    .replace(/\s+/g, ' ')
-    .replace(/\} ?\{/g, '},{')
-    .replace(/, ?(?=[\]}])/g, '');
+    .replace(/[\t\n\r]/g, ' ')
+    .replace(/\} *\{/g, '},{')
+    .replace(/, *(?=[\]}])/g, '');
   try {
-    return parseJson(json);
+    return JSON.parse(json, lowerCaseKeys);
   } catch {
-    // The visible text usually repeats what the block says.
     return undefined;
   }
 }

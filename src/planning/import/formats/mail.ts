@@ -1,8 +1,9 @@
 import PostalMime, { type Email } from 'postal-mime';
 import { sumBy } from '../../../model/collections';
+import { createLazy } from '../../../model/memoize';
 import { ImportError } from '../importFailure';
 
-const PlatformBlob = globalThis.Blob;
+const getPlatformBlob = createLazy(() => globalThis.Blob);
 
 /** The part of `Blob` that postal-mime uses: joining byte arrays. */
 class ByteBlob {
@@ -24,6 +25,7 @@ class ByteBlob {
  * only microtasks, so no timer, event or network callback runs while the global is replaced.
  */
 export async function parseMail(source: Uint8Array | string): Promise<Email> {
+  const PlatformBlob = getPlatformBlob();
   globalThis.Blob = ByteBlob as unknown as typeof Blob;
   try {
     return await PostalMime.parse(source);

@@ -1,8 +1,8 @@
 import { sumBy } from '../../../model/collections';
 import { parseTimestamp } from '../flightTimes';
-import { ImportError, parseOrFail } from '../importFailure';
+import { ImportError } from '../importFailure';
 import { omitUndefined, type ReadContext, type Reservation } from '../reservation';
-import { removeQuoting } from '../text/lines';
+import { removeQuoting, unifyLineEnds } from '../text/lines';
 import { readText } from '../text/readText';
 import { unpackPasses } from './archive';
 import { readBoardingPassCodes } from './boardingPassCode';
@@ -25,7 +25,8 @@ function countFields(reservations: Reservation[]): number {
 }
 
 function readJson(text: string, context: ReadContext): Reservation[] {
-  const json = parseOrFail(() => parseJson(text));
+  const json = parseJson(text);
+  if (!json) throw new ImportError('damaged');
   return isWalletPass(json) ? readWalletPass(json, context) : readSchemaOrg(json, context);
 }
 
@@ -80,22 +81,21 @@ export async function readSource(
   }
 
   const rawText = (typeof source === 'string' ? source : decoder.decode(source)).trimStart();
-  const text = removeQuoting(rawText).trimStart();
+  // In markup that is not quoted as a whole, a line can start with the ">" that closes a tag.
+  const text = rawText.startsWith('>')
+    ? removeQuoting(rawText).trimStart()
+    : unifyLineEnds(rawText);
   switch (detectTextFormat(text)) {
     case 'calendar':
       return readCalendar(text, context);
     case 'json':
       return readJson(text, context);
     case 'mail':
-      // A mail's parts declare their own character sets, so an unaltered file is parsed as bytes.
-      return readMail(startsWithLetter(source) ? source : text, context, depth);
+      // Bytes that are not UTF-8 belong to a part that declares its own character set.
+      return readMail(text.includes('\ufffd') ? source : text, context, depth);
     case 'html':
-      return readBody(rawText.startsWith('>') ? text : rawText, '', context);
+      return readBody(text, '', context);
     case 'text':
       return [...readBoardingPassCodes(text, context), ...readText(text, context)];
   }
-}
-
-function startsWithLetter(source: Source): boolean {
-  return typeof source !== 'string' && /[a-z]/i.test(String.fromCharCode(source[0] ?? 0));
 }

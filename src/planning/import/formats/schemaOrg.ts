@@ -6,7 +6,7 @@ import {
   cleanTerminal,
   cleanText,
 } from '../fieldValues';
-import { parseTimestamp, readSchedule, type DateAndTime } from '../flightTimes';
+import { canOffsetBeLocal, parseTimestamp, readSchedule, type DateAndTime } from '../flightTimes';
 import type {
   FlightReservation,
   LodgingReservation,
@@ -72,16 +72,26 @@ function readAddress(value: unknown): string | undefined {
   return cleanText(getString(value) ?? `${street}\n${townLines}\n${country}`);
 }
 
-/** Keeps the written clock time, since a hotel states no zone. Midnight stands for "no time". */
-function readHotelTime(value: unknown, context: ReadContext): DateAndTime {
-  const { date, time } = parseTimestamp(readTimestamp(value, context));
-  return { date, time: time === '00:00' ? undefined : time };
+/** A hotel states no zone, so a time is kept as written or dropped. Midnight means "no time". */
+function readHotelTime(value: unknown, property: JsonObject, context: ReadContext): DateAndTime {
+  const timestamp = parseTimestamp(readTimestamp(value, context));
+  const countryCode = getString(getObject(property.address).addresscountry)?.toUpperCase();
+  const hasLocalTime = timestamp.time !== '00:00' && canOffsetBeLocal(timestamp, countryCode);
+  return { date: timestamp.date, time: hasLocalTime ? timestamp.time : undefined };
 }
 
 function readLodging(reservation: JsonObject, context: ReadContext): LodgingReservation {
   const property = getObject(reservation.reservationfor);
-  const checkIn = readHotelTime(reservation.checkintime ?? reservation.checkindate, context);
-  const checkOut = readHotelTime(reservation.checkouttime ?? reservation.checkoutdate, context);
+  const checkIn = readHotelTime(
+    reservation.checkintime ?? reservation.checkindate,
+    property,
+    context,
+  );
+  const checkOut = readHotelTime(
+    reservation.checkouttime ?? reservation.checkoutdate,
+    property,
+    context,
+  );
   return {
     type: 'lodging',
     title: cleanText(getString(property.name)),

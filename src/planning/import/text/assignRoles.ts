@@ -1,6 +1,20 @@
 import { CELL_SEPARATOR } from './lines';
-import { filterTokens, type Line, type Role, type Token, type TokenOf } from './tokens';
-import { MAIL_DATE_HEADER, MAIL_SUBJECT_HEADER, REPLY_VERB } from './vocabulary';
+import {
+  filterTokens,
+  getTextBefore,
+  type Line,
+  type Role,
+  type Token,
+  type TokenOf,
+} from './tokens';
+import {
+  DEADLINE_WORD,
+  MAIL_DATE_HEADER,
+  MAIL_SUBJECT_HEADER,
+  ORIGIN_WORD,
+  REPLY_VERB,
+  TIME_WORD,
+} from './vocabulary';
 
 type Label = TokenOf<'label'>;
 
@@ -8,6 +22,9 @@ export const SENTENCE_END = /(?<!\b[a-z]{1,3})[.!?;] /;
 const DATE_HEADER = new RegExp(`^${MAIL_DATE_HEADER} ?:`);
 const OTHER_HEADER = new RegExp(`^(?:${MAIL_SUBJECT_HEADER} ?:|[a-z]{1,4} ?:.*@)`);
 const REPLY_HEADER = new RegExp(`\\b${REPLY_VERB}\\b.*:$`);
+const AFTER_DEADLINE_WORD = new RegExp(`(?<!T )\\b${DEADLINE_WORD} $`);
+const AFTER_START_WORD = new RegExp(`\\b${ORIGIN_WORD} $`);
+const AFTER_UNKNOWN_LABEL = new RegExp(`\\b(?!${TIME_WORD}\\b)[a-z]{4}[^A-Z]*$`);
 /** How many lines without values may separate labels from the values below them. */
 const MAX_LABEL_DISTANCE = 6;
 
@@ -79,7 +96,10 @@ function listHeaderRoles({ tokens, masked }: Line): Role[] {
 
 /** The labels that end a line of values: a wrapped sentence, or column headers beside a date. */
 function listOpenRoles({ tokens, masked }: Line): Role[] {
-  if (!/L(?:[a-z ]{0,20}(?: at| on|:))?$/.test(masked)) return [];
+  if (!masked.endsWith('L')) {
+    const label = filterTokens(tokens, 'label').at(-1);
+    return label && /^[^.T]*(?: at| on|:)$/.test(masked.slice(label.end)) ? [label.role] : [];
+  }
   const labels = tokens.slice(tokens.findLastIndex(({ kind }) => kind !== 'label') + 1);
   const areColumns = masked.includes(CELL_SEPARATOR, labels[0]?.start);
   return filterTokens(areColumns ? labels : labels.slice(-1), 'label').map(({ role }) => role);
@@ -120,6 +140,21 @@ function isStayHeader(roles: Role[]): boolean {
   return roles.includes('checkOut') || roles[0] === 'arrival';
 }
 
+/** Applies the words before a time: "arrive by 08:50" is advice, not an arrival. */
+function qualifyTimes(line: Line): void {
+  for (const time of filterTokens(line.tokens, 'time')) {
+    const before = getTextBefore(line, time.start);
+    const isEndOfStay = time.role === 'checkOut' || time.role === 'departure';
+    const isLimit = isEndOfStay
+      ? time.role === 'checkOut' &&
+        AFTER_START_WORD.test(before) &&
+        !line.masked.includes('T', time.end)
+      : AFTER_DEADLINE_WORD.test(before);
+    if (isLimit) time.role = 'unrelated';
+    time.hasUnknownLabel = AFTER_UNKNOWN_LABEL.test(before);
+  }
+}
+
 /** Sets `role` on each value from the label that introduces it. */
 export function assignRoles(lines: Line[]): void {
   let header: Header | undefined;
@@ -152,5 +187,6 @@ export function assignRoles(lines: Line[]): void {
     } else if (header) {
       applyHeader(header, line);
     }
+    qualifyTimes(line);
   }
 }

@@ -1,10 +1,23 @@
 import type { IsoDate } from '../../../model/dates';
+import { getDistanceKm } from '../../../model/geo';
 import type { IndexedAirport } from '../../../reference/import/airportNames';
 import { decodeAirport } from '../../../reference/places/airports';
 
 /** A namesake is negligible when it is a minor airport and ranks this many times lower. */
 const NAMESAKE_RANK_RATIO = 4;
 const MAJOR_AIRPORT_COUNT = 500;
+/** How far from a city an airport can be and still be sold under its name. */
+const NEIGHBOUR_RADIUS_KM = 130;
+
+export function haveCommonAirport(left: IndexedAirport[], right: IndexedAirport[]): boolean {
+  return left.some((airport) => right.includes(airport));
+}
+
+export function areNeighbours(left: IndexedAirport, right: IndexedAirport): boolean {
+  return (
+    getDistanceKm(decodeAirport(left.record), decodeAirport(right.record)) <= NEIGHBOUR_RADIUS_KM
+  );
+}
 
 /** True when a bare name can be taken to mean `main` and not `other`. */
 function isOvershadowed(other: IndexedAirport, main: IndexedAirport): boolean {

@@ -1,9 +1,8 @@
-import { countDaysBetween, type IsoDate } from '../../../model/dates';
+import { addDays, countDaysBetween, type ClockTime, type IsoDate } from '../../../model/dates';
 import { listPossibleArrivalDates } from '../flightTimes';
 import { findOnlyValue, type FlightReservation } from '../reservation';
 import { isScheduleRole } from './assignRoles';
-import { chooseAirport } from './chooseAirport';
-import { haveCommonAirport } from './scanAirports';
+import { chooseAirport, haveCommonAirport } from './chooseAirport';
 import { filterTokens, type Token, type TokenOf } from './tokens';
 
 /** Crossing the date line, a flight can land the day before it leaves or two days after. */
@@ -158,16 +157,31 @@ function findSchedule(evidence: FlightEvidence): Pick<FlightReservation, 'depTim
   const depTime = departure[0]?.value;
   if (arrival || departure.some(({ role }) => role))
     return { depTime, arrTime: arrival?.[0]?.value };
-  const sides = departure.map((time) => findSideOfLine(evidence, time) ?? 'departure');
+  const sides = departure
+    .filter(({ hasUnknownLabel }) => !hasUnknownLabel)
+    .map((time) => findSideOfLine(evidence, time) ?? 'departure');
   return {
     depTime: sides.includes('departure') ? depTime : undefined,
     arrTime: sides.includes('arrival') ? depTime : undefined,
   };
 }
 
+function findBoardingTime({ tokens }: FlightEvidence): ClockTime | undefined {
+  return filterTokens(tokens, 'time').find(({ role }) => role === 'boarding')?.value;
+}
+
+/** A flight that boards before midnight can leave on the day after its boarding date. */
+function findDepartureDate(evidence: FlightEvidence): IsoDate | undefined {
+  const [date] = evidence.dates.departure ?? [];
+  const [time] = evidence.times.departure ?? [];
+  const leavesNextDay =
+    date?.role === 'boarding' && time && time.value < (findBoardingTime(evidence) ?? '');
+  return date?.value && addDays(date.value, leavesNextDay ? 1 : 0);
+}
+
 export function buildFlight(evidence: FlightEvidence, referenceDate: IsoDate): FlightReservation {
   const { tokens, airports, dates, times } = evidence;
-  const depDate = dates.departure?.[0]?.value;
+  const depDate = findDepartureDate(evidence);
   const hasOrigin = airports.arrival !== undefined || airports.departure?.some(({ role }) => role);
   const findTerminal = (side: Token['role']): string | undefined =>
     filterTokens(tokens, 'terminal').find(
@@ -183,7 +197,7 @@ export function buildFlight(evidence: FlightEvidence, referenceDate: IsoDate): F
     depDate,
     arrDate: dates.arrival?.[0]?.value,
     ...findSchedule(evidence),
-    boardingTime: filterTokens(tokens, 'time').find(({ role }) => role === 'boarding')?.value,
+    boardingTime: findBoardingTime(evidence),
     depTerminal: findTerminal('departure'),
     arrTerminal: findTerminal('arrival'),
   };

@@ -26,9 +26,13 @@ export function foldText(text: string): string {
   return text.replace(/[\u0080-\uffff]/g, foldCharacter).toLowerCase();
 }
 
-/** Unifies line ends, and removes the ">" quoting of a forwarded mail. */
+export function unifyLineEnds(text: string): string {
+  return text.replace(/\r\n?|[\u0085\u2028\u2029]/g, '\n');
+}
+
+/** Removes the ">" quoting of a forwarded mail. */
 export function removeQuoting(text: string): string {
-  return text.replace(/\r\n?|[\u0085\u2028\u2029]/g, '\n').replace(/^ {0,3}(?:> ?){1,20}/gm, '');
+  return unifyLineEnds(text).replace(/^ {0,3}(?:> ?){1,20}/gm, '');
 }
 
 /** The non-empty lines of `text`, without links, emphasis marks or invisible characters. */

@@ -12,8 +12,10 @@ import {
 import { matchReferences } from './matchReferences';
 import { hasAirportCodes, segmentFlights } from './segmentFlights';
 import { CONFIDENCE, filterTokens, type Line, type TokenOf } from './tokens';
-import { AVIATION_WORD, GROUND_TRAVEL_WORD } from './vocabulary';
+import { AVIATION_WORD, CANCELLED_PHRASE, GROUND_TRAVEL_WORD } from './vocabulary';
 
+const MENTIONS_CANCELLATION = new RegExp(`\\b${CANCELLED_PHRASE}\\b`);
+const IS_CONDITIONAL = /\b(?:if|unless|when|wenn|falls|si)\b/;
 const MENTIONS_AVIATION = new RegExp(`\\b${AVIATION_WORD}\\b`);
 const MENTIONS_GROUND_TRAVEL = new RegExp(`\\b${GROUND_TRAVEL_WORD}\\b`);
 
@@ -71,6 +73,12 @@ function findConnectionDate(
   return isOnward && flight.depTime > previous.arrTime ? previous.arrDate : undefined;
 }
 
+function isMarkedCancelled(lines: Line[], { tokens }: FlightEvidence): boolean {
+  return lines
+    .slice(tokens[0]?.lineIndex, (tokens.at(-1)?.lineIndex ?? 0) + 1)
+    .some(({ folded }) => MENTIONS_CANCELLATION.test(folded) && !IS_CONDITIONAL.test(folded));
+}
+
 /** Drops a passing mention, such as in a subject line, of a flight that is also listed in full. */
 function removePassingMentions(flights: FlightReservation[]): FlightReservation[] {
   const listedFlights = groupBy(
@@ -114,7 +122,10 @@ export function readFlights(lines: Line[], context: ReadContext): FlightReservat
         findHeadingDate(lines, passage, passages[index - 1]) ??
         findConnectionDate(flight, flights.at(-1));
     }
-    flights.push(resolveArrivalDate({ ...flight, confirmation: confirmations[index] }));
+    const isCancelled = isMarkedCancelled(lines, passage) || undefined;
+    flights.push(
+      resolveArrivalDate({ ...flight, confirmation: confirmations[index], isCancelled }),
+    );
   });
   return mergeReservations(removePassingMentions(flights), dropDisagreements);
 }

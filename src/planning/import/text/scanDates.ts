@@ -38,6 +38,8 @@ const MONTH_FIRST = new RegExp(MONTH_FIRST_START, 'g');
 const RANGE_START_DAY = new RegExp(`${START}${DAY}\\.?(?=${RANGE_JOINER}D)`, 'g');
 const RANGE_END_DAY = new RegExp(`(?<=D ?- ?)${DAY}(?:, ?${FULL_YEAR}|$)`, 'g');
 
+const AT_RANGE_START = /(?:^|[:,(] ?| {2}|\b(?:from|vom|du|del|dal) )$/;
+
 function parseYear(digits: string | undefined): number | undefined {
   return digits === undefined ? undefined : 2000 + (Number(digits) % 100);
 }
@@ -73,9 +75,7 @@ function scanRangeDays(line: Line): void {
   const { written } = token;
   scanPattern(line, RANGE_START_DAY, ({ groups: [day], before }) => {
     // "BA 5 - 10 June" and "Flight 1 - 10 June" are not ranges.
-    const isRange =
-      Number(day) < written.day &&
-      /(^|[:,(]|from|vom|du|del|dal| ) ?$/.test(before.replace(/ $/, ''));
+    const isRange = Number(day) < written.day && AT_RANGE_START.test(before);
     if (!isRange) return undefined;
     return { kind: 'date', written: { ...written, day: Number(day), weekday: undefined } };
   });

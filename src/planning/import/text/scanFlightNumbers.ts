@@ -23,6 +23,8 @@ const AFTER_OTHER_LABEL =
   /\b(?:seats?|gate|row|room|aircraft|equipment|box|suite|sitz|platz)[:. ]*$/;
 const BEFORE_UNIT_OR_POSTCODE =
   /^ ?(?:[$€£]|(?:kgs?|lbs?|km|cm|miles|min(?:ute)?s?|hours?|days?|eur|usd|gbp)\b)|^ \d[a-z]{2}\b/;
+const AT_ROW_OR_CELL_START = /(?:^[\d. ]*| {2})$/;
+const BEFORE_CODE_PAIR = /^ +[a-z]{3}(?:[-/> ]+| to )[a-z]{3}\b/;
 /** Aircraft types, gates such as "B22", and booking statuses such as "HK1". */
 const OTHER_CODE = /^(?:[ab][2-7]\d\d[a-z]?|e[12]\d\d|q400|[a-z]\d\d[a-z]?|(?:hk|tk|kk|co)\d)$/i;
 
@@ -46,7 +48,9 @@ function rateFlightNumber(
 
   if (!isKnown || OTHER_CODE.test(original) || (isSpaced && designator.length === 3))
     return undefined;
-  if (isWordLike && digits.length === 1) return undefined;
+  // In a sentence, "at 1920" is a time and not a Royal Air Maroc flight.
+  if (isWordLike && !AT_ROW_OR_CELL_START.test(before) && !BEFORE_CODE_PAIR.test(after))
+    return undefined;
   return isWordLike || digits.length === 1 ? CONFIDENCE.doubtful : CONFIDENCE.plain;
 }
 

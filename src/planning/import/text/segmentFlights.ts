@@ -119,6 +119,7 @@ export function segmentFlights(lines: Line[]): FlightEvidence[] {
       tokens = [...(clauses[firstIndex] ?? []), ...tokens];
       const lineCount = (lastClause[0]?.lineIndex ?? 0) - (tokens[0]?.lineIndex ?? 0);
       if (tokens.length > MAX_PASSAGE_TOKEN_COUNT || lineCount > MAX_PASSAGE_LINE_COUNT) break;
+      if (!tokens.some(({ kind }) => kind === 'flight' || kind === 'airport')) continue;
       const evidence = collectEvidence(tokens);
       // A single clause cannot shrink, so it keeps the fields that are not in conflict.
       if (evidence.hasConflict && firstIndex < lastIndex) break;

@@ -31,7 +31,7 @@ export type TokenContent =
   | { kind: 'label'; role: Role }
   | { kind: 'flight'; value: string; confidence: number }
   | { kind: 'date'; written: WrittenDate; value?: IsoDate }
-  | { kind: 'time'; value: ClockTime }
+  | { kind: 'time'; value: ClockTime; hasUnknownLabel?: boolean }
   | { kind: 'airport'; candidates: IndexedAirport[]; hasCode: boolean }
   | { kind: 'terminal'; value: string; isOwnField: boolean }
   | { kind: 'reference'; value: string; isAirlineReference: boolean };

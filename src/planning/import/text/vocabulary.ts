@@ -108,6 +108,14 @@ export const OPERATOR_LABEL = joinAlternatives(
 export const ORIGIN_WORD = joinAlternatives(`from, origin, von, ab, desde, origen, origem`);
 export const DESTINATION_WORD = joinAlternatives(`to, destination, nach, vers, naar, destino`);
 
+export const TIME_WORD = joinAlternatives(`times?, (?:uhr)?zeit, heure, hora, orario, tijd`);
+export const DEADLINE_WORD = joinAlternatives(
+  `by, before, until, till, later than, bis, spatestens, avant, uiterlijk`,
+);
+export const CANCELLED_PHRASE = joinAlternatives(
+  `(?:been|is|was|status:) +cancell?ed, annulliert, a ete annule`,
+);
+
 export const REFERENCE_LABEL = joinAlternatives(`
   (?:booking|reservation|confirmation)(?: confirmation)? ?(?:reference|ref|${NUMBER_WORD}),
   (?:confirmation|reference|booking|reservation)(?= ?:), (?:airline|your) (?:reference|confirmation),
