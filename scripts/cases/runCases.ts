@@ -9,7 +9,7 @@ const SUITES: CaseSuite[] = [...documentSuites, connectionSuite];
 
 export const CASE_FILE_NAMES = SUITES.map(({ fileName }) => fileName);
 
-export interface CaseResult {
+interface CaseResult {
   id: string;
   /** Empty when the case passes. */
   mismatches: string[];

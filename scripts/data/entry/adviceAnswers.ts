@@ -3,7 +3,7 @@ import type { AdvicePublisher } from '../../../src/reference/health/advicePage';
 import { SCHENGEN_CODES } from './regions';
 
 /** The advice states no length, so the matrix's is kept when the categories agree. */
-export const NOT_STATED = undefined;
+const NOT_STATED = undefined;
 const NO_LIMIT = 0;
 
 type AdviceAnswer = [category: EntryCategory, maxStayDays: number | undefined, codes: CodeList];

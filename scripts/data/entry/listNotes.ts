@@ -1,13 +1,13 @@
 import type { EntryRule } from '../../../src/reference/entry/entryRules';
 import type { CodeList, EntryTerms } from '../../../src/reference/entry/entryTerms';
 
-export interface ListVariant extends Partial<
+interface ListVariant extends Partial<
   Pick<EntryRule, 'nationalities' | 'secondNationalities' | 'requiredPermit'>
 > {
   terms: Partial<EntryTerms>;
 }
 
-export interface ListNote {
+interface ListNote {
   validFrom?: string;
   /** Overrides for everyone on the list. */
   terms?: Partial<EntryTerms>;

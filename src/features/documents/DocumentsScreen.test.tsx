@@ -61,7 +61,7 @@ test('choosing the other passport changes the answer', async () => {
 test('a connection has its own border, which unfolds', async () => {
   await renderSection('Documents', VIA_SCHENGEN_TRIP);
 
-  await pressControl('Germany, Action needed');
+  await pressControl('Germany, Attention');
 
   expect(screen.getByText(/You enter the Schengen area in Frankfurt/)).toBeOnTheScreen();
 });

@@ -9,7 +9,7 @@ import { listBorders } from './borders';
 import { createDocumentTask } from './findingParts';
 import { checkDomesticTrip, checkHomeBorder } from './homeChecks';
 
-export interface DocumentPlan {
+interface DocumentPlan {
   kind: 'domestic' | 'passportMissing' | 'international';
   /** The destination first. Empty unless `kind` is `international`. */
   borders: BorderPlan[];

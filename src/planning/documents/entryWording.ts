@@ -19,7 +19,7 @@ const CATEGORY_LABELS: Record<EntryCategory, string> = {
   restricted: 'Entry restricted',
 };
 
-export interface EntryWording {
+interface EntryWording {
   /** The answer as a clause that starts in lower case: "you need no visa for Japan". */
   clause: string;
   explanation: string;

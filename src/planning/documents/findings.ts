@@ -1,6 +1,5 @@
 import type { Finding } from '../../model/finding';
 import type { Trip } from '../../model/trip';
-import { getPassportName } from '../../reference/entry/nationalities';
 import { memoizePlan, type PlanContext } from '../context';
 import type { BorderPlan } from './borderPlan';
 import { listBorders } from './borders';

@@ -1,7 +1,7 @@
 import type { Citation } from '../../model/finding';
 import { findEntryNotice } from '../../reference/entry/entryNotices';
 
-export interface InsuranceRequirement {
+interface InsuranceRequirement {
   /** One or two full sentences. They name the region when the rule covers only part of a country. */
   text: string;
   citation: Citation;

@@ -18,7 +18,7 @@ export const MAX_PASSPORT_AGE_YEARS = 10;
 const SCHENGEN_VALIDITY: PassportValidity = ['exit', 3, 'month'];
 
 /** The destination's rule as one source states it. */
-export interface RuleStatement extends Pick<EntryAdvice, 'issuedWithinYears' | 'validUntil'> {
+interface RuleStatement extends Pick<EntryAdvice, 'issuedWithinYears' | 'validUntil'> {
   validity: PassportValidity;
   citation: Citation;
 }

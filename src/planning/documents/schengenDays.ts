@@ -14,7 +14,7 @@ import { createDocumentTask, describeTravel } from './findingParts';
 export const SCHENGEN_ALLOWANCE_DAYS = 90;
 const WINDOW_DAYS = 180;
 
-export interface DayCount {
+interface DayCount {
   /** The most days used in any 180 that end on a day of the counted visits. */
   peakDays: number;
   /** The part of `peakDays` that belongs to other trips only. */

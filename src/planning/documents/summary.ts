@@ -3,10 +3,11 @@ import type { Trip } from '../../model/trip';
 import type { EntryCategory } from '../../reference/entry/entryTerms';
 import type { PlanContext } from '../context';
 import { planDocuments } from './documentPlan';
+import { hasRightOfEntry } from './entryRequirement';
 import { listPassportFindings } from './findings';
 import { getPassportStatus, PASSPORT_STATUS_CAPTIONS } from './passportChecks';
 import type { PassportOption } from './passportChoice';
-import { getVerdict } from './verdict';
+import { getVerdict, type Verdict } from './verdict';
 
 const MAX_FIGURE_LENGTH = 10;
 
@@ -27,9 +28,18 @@ function getFigure({ entry: { label }, crossing }: PassportOption): string {
   return label.length > MAX_FIGURE_LENGTH ? SHORT_LABELS[crossing.requirement.category] : label;
 }
 
+/** A Verify item often reads as good news, so its task words the alert. */
+function getAlert({ mainProblem, leadOption }: Verdict): SectionSummary['alert'] {
+  if (mainProblem?.status !== 'verify') return mainProblem;
+  if (leadOption && hasRightOfEntry(leadOption.crossing.requirement.category)) return undefined;
+  const { title, reason } = mainProblem.task ?? mainProblem;
+  return { status: 'verify', title, reason };
+}
+
 export function summarizeDocuments(trip: Trip, context: PlanContext): SectionSummary {
   const verdict = getVerdict(trip, context);
-  const { leadOption, mainProblem: alert } = verdict;
+  const { leadOption } = verdict;
+  const alert = getAlert(verdict);
   const { status, label: badge } = verdict.badge;
   if (planDocuments(trip, context).kind === 'domestic')
     return { figure: 'Photo ID', caption: 'No passport needed', status, badge: 'Domestic' };

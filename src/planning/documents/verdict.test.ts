@@ -68,6 +68,7 @@ test.each([
   ['IN', 'CDG', 'Visa', 'warn'],
   ['NG', 'JFK', 'Restricted', 'fail'],
   ['GB', 'EDI', 'Photo ID', undefined],
+  ['IE', 'MAD', 'No visa', undefined],
 ])('the tile for %s to %s shows %s', (nationality, destAirport, figure, alertStatus) => {
   const summary = summarizeDocuments(
     buildTrip({ destAirport, passports: buildPassports(nationality) }),

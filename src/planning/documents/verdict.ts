@@ -112,7 +112,7 @@ function getBadge(problems: Finding[]): Badge {
   const status = findMostSevere(problems)?.status ?? 'pass';
   const labels: Partial<Record<Status, string>> = {
     fail: 'Fail',
-    warn: 'Action needed',
+    warn: 'Attention',
     verify: `${collectTasks(problems).length} to verify`,
   };
   return { status, label: labels[status] ?? 'Checks pass' };

@@ -22,7 +22,7 @@ export interface Portal {
   isContractor?: boolean;
 }
 
-export type OfficialPage = Pick<Citation, 'sourceUrl' | 'sourceName'>;
+type OfficialPage = Pick<Citation, 'sourceUrl' | 'sourceName'>;
 
 const getPortalsByArea = createLazy(() => {
   const dataset: Dataset<Portal> = require('./portals.json');

@@ -31,7 +31,6 @@ export function BorderDetails({ trip, plan }: BorderProps): ReactElement {
         <PassportChoice tripId={trip.id} plan={plan} recommendation={recommendation} />
       )}
       <FindingGroup
-        icon="id-card-outline"
         title={getPassportName(passport.nationality)}
         detail={`Expiry ${formatDate(passport.expiryDate)}`}
         findings={passportFindings}
@@ -54,16 +53,8 @@ export function BorderDetails({ trip, plan }: BorderProps): ReactElement {
           />
         </FindingCard>
       )}
-      <FindingGroup
-        icon="finger-print-outline"
-        title="European border systems"
-        findings={europeanSystems}
-      />
-      <FindingGroup
-        icon="documents-outline"
-        title="Proofs you may be asked for"
-        findings={proofs}
-      />
+      <FindingGroup title="European border systems" findings={europeanSystems} />
+      <FindingGroup title="Proofs you may be asked for" findings={proofs} />
     </>
   );
 }

@@ -2,12 +2,10 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { FindingContent } from '../../../components/FindingCard';
 import { FoldingCard } from '../../../components/FoldingCard';
-import type { IconName } from '../../../components/Icon';
 import { STATUS_STYLES } from '../../../components/statusStyles';
 import { getSeverity, type Finding } from '../../../model/finding';
 
 interface FindingGroupProps {
-  icon: IconName;
   title: string;
   detail?: string;
   findings: readonly Finding[];

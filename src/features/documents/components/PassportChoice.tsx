@@ -62,7 +62,7 @@ export function PassportChoice({
         onChange={handleChange}
       />
       <Card>
-        <Text variant="label">Carry both. Here is which to show</Text>
+        <Text variant="label">Which one to show</Text>
         <FactList facts={listPassportSteps(selected)} />
       </Card>
       {dualCitizenRule && <FindingCard finding={dualCitizenRule} />}
