@@ -6,7 +6,7 @@ export type ReminderPermission = 'granted' | 'denied' | 'undetermined';
 
 type ReminderContent = Pick<PlannedReminder, 'tripId' | 'title' | 'body'>;
 
-export interface ScheduledReminder extends ReminderTarget {
+interface ScheduledReminder extends ReminderTarget {
   notificationId: string;
 }
 

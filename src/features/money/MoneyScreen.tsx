@@ -1,6 +1,7 @@
 import { useDeferredValue, useState, type ReactElement } from 'react';
 import { RadioChips } from '../../components/Chips';
 import { Screen } from '../../components/layout/Screen';
+import { Notice } from '../../components/Notice';
 import { SectionHeading } from '../../components/SectionHeading';
 import { TaskGroup } from '../../components/TaskGroup';
 import { removeDuplicates } from '../../model/collections';
@@ -40,15 +41,24 @@ function fallBackToManualRate(trip: Trip, { home, local }: CurrencyPair): Trip {
 
 function PlanSections({ trip }: TripScreenProps): ReactElement {
   const context = usePlanContext();
+  const foreignCountries = listForeignCountries(trip, context.profile);
   const paymentTasks = listPaymentTasks(trip, context);
   return (
     <>
       <SectionHeading title="Cards and cash" />
+      {foreignCountries.length === 0 && (
+        <Notice
+          status="info"
+          icon="home-outline"
+          title="You stay in your home country"
+          reason="Your cards and phone plan should work as usual. If you live elsewhere, set your home country in Settings."
+        />
+      )}
       {paymentTasks.length > 0 && (
         <TaskGroup title="Before you go" trip={trip} tasks={paymentTasks} />
       )}
       <CashCard trip={trip} />
-      {listForeignCountries(trip, context.profile).map((code) => (
+      {foreignCountries.map((code) => (
         <TippingCard key={code} countryCode={code} />
       ))}
       <SimPlanner trip={trip} />

@@ -1,6 +1,6 @@
 import { useRoute, type RouteProp } from '@react-navigation/native';
 import { useCallback, useState, type ReactElement } from 'react';
-import { SectionList } from 'react-native';
+import { ScrollView, SectionList } from 'react-native';
 import { useContentPadding } from '../../components/layout/PageBody';
 import { Screen } from '../../components/layout/Screen';
 import { Sheet } from '../../components/layout/Sheet';
@@ -83,8 +83,10 @@ export function TimelineScreen({ trip }: TripScreenProps): ReactElement {
       isScrollable={false}
       addAction={{ label: 'Add a task', onPress: () => setEditedTaskId(createId()) }}
     >
-      {/* Outside the list, so that it is in view whichever bell was pressed. */}
-      <ReminderNotice {...access} className="px-gutter pb-2" />
+      {/* Pinned, so that any bell's refusal is in view. Capped, so that large text leaves room. */}
+      <ScrollView className="max-h-[40%] shrink-0 grow-0">
+        <ReminderNotice {...access} className="px-gutter pb-2" />
+      </ScrollView>
       <SectionList
         sections={groups.map((group) => ({
           ...group,
@@ -105,7 +107,9 @@ export function TimelineScreen({ trip }: TripScreenProps): ReactElement {
             onToggle={toggleMilestone}
           />
         )}
-        renderItem={({ item }) => <RailItem>{renderCard(item)}</RailItem>}
+        renderItem={({ item }) => (
+          <RailItem isLast={item === timeline.at(-1)}>{renderCard(item)}</RailItem>
+        )}
         ListHeaderComponent={
           <ProgressCard trip={trip} onChangeRemindAll={actions.setAllReminders} />
         }

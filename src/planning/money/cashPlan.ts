@@ -7,7 +7,7 @@ import { countTripDays } from '../route/tripDates';
 import { getBudgetCurrency, listLocalCurrencies } from './currencies';
 import { convertAmount, findActiveRate } from './rates';
 
-export interface CashPlan {
+interface CashPlan {
   /** "200.00 GBP", followed by ", about 38,100 JPY" for each local currency that has a rate. */
   total: string;
   /** "18.18 GBP a day for 11 days" */

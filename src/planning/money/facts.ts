@@ -9,7 +9,7 @@ import { describeRateSource, formatRate } from './rateFormat';
 import { findActiveRate, getHomeCurrency } from './rates';
 import { planSim, SIM_LABELS, type SimPlan } from './simPlan';
 
-export interface MoneyFact {
+interface MoneyFact {
   label: string;
   value: string;
 }

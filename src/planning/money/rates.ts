@@ -13,7 +13,7 @@ const FALLBACK_CURRENCY = 'USD';
 export type ActiveRate =
   (ExchangeRate & { source: 'manual' }) | (FetchedRate & { source: 'fetched' });
 
-export interface DatedRate {
+interface DatedRate {
   /** Units of the quote currency for one unit of the base currency. */
   rate: Decimal;
   date: IsoDate;

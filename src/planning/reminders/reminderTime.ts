@@ -10,7 +10,7 @@ import type { TimelineTask } from '../timeline/timeline';
 
 export const REMINDER_CLOCK_TIME = '09:00';
 
-export interface ReminderTime {
+interface ReminderTime {
   /** The local date of `instant`, which can differ from the task's date. */
   date: IsoDate;
   instant: Instant;

@@ -14,7 +14,7 @@ export interface AgendaTask extends TimelineTask {
   tripName: string;
 }
 
-export interface Agenda {
+interface Agenda {
   lateTasks: AgendaTask[];
   /** Seven days from today and the first later day that has an open task. Includes done tasks. */
   tasksByDate: Map<IsoDate, AgendaTask[]>;

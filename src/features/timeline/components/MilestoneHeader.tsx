@@ -54,7 +54,7 @@ export const MilestoneHeader = memo(function MilestoneHeader({
         label={`${title}, ${dateText}, ${doneCount} of ${totalCount} done`}
         aria-expanded={isExpanded}
         onPress={() => onToggle(milestone)}
-        className="-my-1.5 flex-row items-center gap-2"
+        className="-mt-1.5 flex-row items-center gap-2"
       >
         <View className="flex-1">
           <Text variant="label" tone="navy">
