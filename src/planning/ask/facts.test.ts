@@ -18,6 +18,10 @@ test('gives the entry rule without any flights', () => {
   expect(getFactText({ destination: 'JFK', legs: [] })).toContain('ESTA');
 });
 
+test('gives the arrival card on top of the entry rule', () => {
+  expect(getFactText({ destination: 'BKK', legs: [] })).toMatch(/arrival card/i);
+});
+
 test('gives the entry rule when only the flight home is entered', () => {
   const legs = [buildSummaryLeg('HND', 'LHR', '2027-06-20')];
 
