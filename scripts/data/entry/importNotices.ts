@@ -113,6 +113,13 @@ export function importNotices(sourceDirectory: string): void {
       citation: citeSource(sixMonthList),
     },
     {
+      kind: 'passportValidity',
+      destinations: 'SJ',
+      text: 'To go by way of mainland Norway, you must meet the Schengen rules as well.',
+      validity: ['exit', 0, 'day'],
+      citation: citeAdvice('CA', 'NO'),
+    },
+    {
       kind: 'stayLimit',
       destinations: `${SCHENGEN_CODES} GI MC`,
       text: 'Visitors may spend 90 days in any 180 across the whole Schengen area.',

@@ -9,6 +9,7 @@ import {
 import { buildContext } from '../../../test/support/planContext';
 import { DEFAULT_PREFERENCES } from '../../model/preferences';
 import type { Trip } from '../../model/trip';
+import { setTaskDone } from '../timeline/taskState';
 import { planDocuments } from './documentPlan';
 import { listDocumentFindings, listRuleFindings } from './findings';
 import { listDocumentTasks } from './tasks';
@@ -191,4 +192,21 @@ test('rule findings need neither passport dates nor an origin', () => {
     'Complete the Thailand Digital Arrival Card (TDAC)',
     'What you may be asked to show in Thailand',
   ]);
+});
+
+describe('caching', () => {
+  const trip = buildTrip({ destAirport: 'CDG' });
+
+  test('a tick reuses the plan', () => {
+    const plan = planDocuments(trip, buildContext({ savedTrips: [trip] }));
+    const tickedTrip = setTaskDone(trip, listDocumentTasks(trip, context)[0], true);
+    expect(planDocuments(tickedTrip, buildContext({ savedTrips: [tickedTrip] }))).toBe(plan);
+  });
+
+  test('a change to another saved trip does not', () => {
+    const plan = planDocuments(trip, buildContext());
+    expect(
+      planDocuments(trip, buildContext({ savedTrips: [buildTrip({ id: 'trip-2' })] })),
+    ).not.toBe(plan);
+  });
 });

@@ -72,9 +72,36 @@ function createPlan(
   return { kind, borders, tripFindings, findings: [...borderFindings, ...tripFindings] };
 }
 
-export const planDocuments = memoizePlan((trip, context): DocumentPlan => {
+function computePlan(trip: Trip, context: PlanContext): DocumentPlan {
   if (isDomesticTrip(trip)) return createPlan(trip, 'domestic', [], checkDomesticTrip(trip));
   if (trip.passports.length === 0) return createPlan(trip, 'passportMissing', [], PASSPORT_MISSING);
   const borders = listBorders(trip).flatMap((border) => planBorder(trip, border, context) ?? []);
   return createPlan(trip, 'international', borders, checkHomeBorder(trip, context.today));
+}
+
+/** Everything except the fields that a tick changes, which the plan does not read. */
+function listPlanInputs(trip: Trip, { today, savedTrips }: PlanContext): unknown[] {
+  const fields = Object.values({
+    ...trip,
+    tasks: undefined,
+    packing: undefined,
+    updatedAt: undefined,
+  });
+  return [today, ...fields, ...savedTrips.filter(({ id }) => id !== trip.id)];
+}
+
+/** Keyed by an object that outlives a tick, so that ticking does not check every border again. */
+const planCache = new WeakMap<Trip['passports'], { inputs: unknown[]; plan: DocumentPlan }>();
+
+export const planDocuments = memoizePlan((trip, context): DocumentPlan => {
+  const inputs = listPlanInputs(trip, context);
+  const cached = planCache.get(trip.passports);
+  if (
+    cached?.inputs.length === inputs.length &&
+    cached.inputs.every((input, index) => input === inputs[index])
+  )
+    return cached.plan;
+  const plan = computePlan(trip, context);
+  planCache.set(trip.passports, { inputs, plan });
+  return plan;
 });

@@ -99,7 +99,7 @@ function inferTerritoryRequirement(
 function completeRequirement(requirement: EntryRequirement, country: string): EntryRequirement {
   const { category, scheme, maxStayDays } = requirement;
   const isAuthorisation = category === 'authorisation';
-  if (!isAuthorisation && category !== 'visaOnArrival') return requirement;
+  if (!isAuthorisation && category !== 'visaOnArrival' && category !== 'eVisa') return requirement;
   const [portal] = isAuthorisation ? listPortals(country, ['authorisation']) : [];
   const named = { ...requirement, scheme: scheme ?? portal?.scheme };
   const statedStays = listEntryAdvice(country).flatMap(({ entry }) =>

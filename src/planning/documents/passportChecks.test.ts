@@ -73,6 +73,7 @@ test("the six-month warning cites the destination's page", () => {
 
 test.each([
   ['sources that differ', 'GB', 'GRU', /by British advice, or the whole stay by Canadian advice/],
+  ['the way through Schengen', 'GB', 'LYR', /mainland Norway/],
   ['blank pages', 'GB', 'JNB', /at least 2 blank pages/],
   ['a lapsed concession', 'GB', 'PUJ', /announced only until 31 Dec 2026/],
   ['advice for other passports', 'DE', 'BKK', /rule for British and Canadian passports/],
@@ -83,7 +84,7 @@ test.each([
 });
 
 test('a destination with no passport rule says so', () => {
-  expect(findCheck(assessPassport('LYR', {}), 'passport-rule').reason).toBe(NOT_IN_DATA_MESSAGE);
+  expect(findCheck(assessPassport('FAE', {}), 'passport-rule').reason).toBe(NOT_IN_DATA_MESSAGE);
 });
 
 test('a free mover is told that the rules for foreigners do not apply', () => {
