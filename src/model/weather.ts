@@ -47,8 +47,14 @@ export const weatherSnapshotSchema = object({
   days: createListField(snapshotDaySchema),
   isSample: booleanField,
   credit: object({ label: textField, url: textField }).optional().default(undefined),
-  /** The conditions behind the list that the user saw last. Set while a change is unread. */
-  seenConditions: createListField(createEnumField(WEATHER_CONDITIONS)).optional(),
+  /** What lay behind the list that the user saw last. Set while a refresh is unread. */
+  lastSeen: object({
+    conditions: createListField(createEnumField(WEATHER_CONDITIONS)),
+    /** Generated items that were on the list whatever the weather, being ticked or edited. */
+    keptIds: createListField(textField),
+  })
+    .optional()
+    .default(undefined),
 });
 export type WeatherSnapshot = InferType<typeof weatherSnapshotSchema>;
 

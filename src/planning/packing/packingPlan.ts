@@ -1,9 +1,9 @@
 import type { Trip } from '../../model/trip';
-import type { WeatherCondition } from '../../model/weather';
+import type { WeatherSnapshot } from '../../model/weather';
 import type { PlanContext } from '../context';
 import { countTripDays } from '../route/tripDates';
 import { getExpectedConditions, type ExpectedConditions } from '../weather/conditions';
-import { findSeenConditions } from '../weather/snapshots';
+import { findLastSeen } from '../weather/snapshots';
 import {
   getTripWeather,
   planWeatherRequest,
@@ -24,7 +24,7 @@ export interface PackingPlan {
   conditions: ExpectedConditions;
   suggestions: Map<string, Suggestion>;
   /** What the user saw before the weather was refreshed. Set while a refresh is unread. */
-  lastSeen?: { conditions: WeatherCondition[]; suggestions: Map<string, Suggestion> };
+  lastSeen?: WeatherSnapshot['lastSeen'] & { suggestions: Map<string, Suggestion> };
   powerChecks: PowerCheck[];
   laundryDays: LaundryDay[];
 }
@@ -32,7 +32,7 @@ export interface PackingPlan {
 function createPackingPlan(trip: Trip, context: PlanContext): PackingPlan {
   const weather = getTripWeather(trip);
   const conditions = getExpectedConditions(trip, weather);
-  const seenConditions = findSeenConditions(trip);
+  const lastSeen = findLastSeen(trip);
   const powerChecks = listPowerChecks(trip, context.profile);
   const tripSuggestions = listTripSuggestions(trip, context, powerChecks);
 
@@ -48,9 +48,9 @@ function createPackingPlan(trip: Trip, context: PlanContext): PackingPlan {
     weatherRequest: planWeatherRequest(trip, context.today),
     conditions,
     suggestions: suggestItems(conditions),
-    lastSeen: seenConditions && {
-      conditions: seenConditions,
-      suggestions: suggestItems(new Map(seenConditions.map((condition) => [condition, '']))),
+    lastSeen: lastSeen && {
+      ...lastSeen,
+      suggestions: suggestItems(new Map(lastSeen.conditions.map((condition) => [condition, '']))),
     },
     powerChecks,
     laundryDays: listLaundryDays(trip),

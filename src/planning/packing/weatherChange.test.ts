@@ -72,6 +72,6 @@ describe('a packed item that the weather no longer calls for', () => {
   });
 
   test('is not reported as added when the rain returns', () => {
-    expect(getChange(applyForecast(trip, RAINY_TUESDAY))).toBeUndefined();
+    expect(getChange(applyForecast(dismissWeatherChange(trip), RAINY_TUESDAY))).toBeUndefined();
   });
 });

@@ -60,7 +60,9 @@ export const findWeatherChange = memoizePlan((trip, context): WeatherChange | un
     entries.find((entry) => entry.id === id);
 
   const current = [...suggestions.values()];
-  const added = current.filter(({ id }) => !lastSeen.suggestions.has(id) && findEntry(id));
+  const added = current.filter(
+    ({ id }) => !lastSeen.suggestions.has(id) && !lastSeen.keptIds.includes(id) && findEntry(id),
+  );
   const dropped = [...lastSeen.suggestions.values()].filter(
     ({ id }) => !suggestions.has(id) && !findEntry(id) && !trip.packing.removedIds?.includes(id),
   );
