@@ -2,7 +2,7 @@ import { groupBy } from '../../model/collections';
 import { findMostSevere, type Finding } from '../../model/finding';
 import { joinSentences } from '../../model/text';
 import type { Trip } from '../../model/trip';
-import { memoizePlan } from '../context';
+import { memoizePlan, type PlanContext } from '../context';
 import { isDomesticTrip } from '../route/stays';
 import { planBorder, type BorderPlan } from './borderPlan';
 import { listBorders } from './borders';
