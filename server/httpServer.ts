@@ -8,7 +8,7 @@ import type { ServerDependencies } from './dependencies';
 
 const IDLE_CHECK_INTERVAL_MS = 50;
 
-export interface RunningServer {
+interface RunningServer {
   url: string;
   /** Stops accepting connections, and resolves once the requests in flight are answered. */
   close: () => Promise<void>;

@@ -22,7 +22,7 @@ interface Submission {
   question: ChatMessage;
 }
 
-export interface QuestionState {
+interface QuestionState {
   draft: string;
   setDraft: (draft: string) => void;
   sendQuestion: (typedText: string) => void;

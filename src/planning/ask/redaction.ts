@@ -26,7 +26,7 @@ const COMMON_WORDS = [
 ];
 const NAME_INTRODUCTION = /\b(name is|named|called|i am|i['’]?m|mrs?|ms|miss|dr)[.:\s]*$/i;
 
-export interface RedactedQuestion {
+interface RedactedQuestion {
   text: string;
   redactions: RedactionKind[];
 }

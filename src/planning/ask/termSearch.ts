@@ -13,7 +13,7 @@ export interface SearchIndex {
   sourceRanges: TextRange[];
 }
 
-export interface TermMatch extends TextRange {
+interface TermMatch extends TextRange {
   /** False when the match starts or ends inside a longer word or number. */
   isWholeWord: boolean;
   hasSeparators: boolean;

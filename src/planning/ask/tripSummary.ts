@@ -8,7 +8,7 @@ import { getCityName } from '../../reference/places/airports';
 import { getCountryName } from '../../reference/places/countries';
 import { sortLegs } from '../route/timedLegs';
 
-export interface SummaryLine {
+interface SummaryLine {
   label: string;
   value: string;
 }
