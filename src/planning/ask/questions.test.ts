@@ -30,7 +30,7 @@ describe('suggested questions', () => {
 
     const questions = listSuggestedQuestions(buildTrip({ destAirport: 'FCO', passports }), []);
 
-    expect(questions[0]).toBe('Which passport should I show, and where?');
+    expect(questions[0]).toBe('Which passport should I use for Italy?');
     expect(questions.join()).not.toContain('visa');
   });
 });

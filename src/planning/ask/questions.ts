@@ -25,7 +25,7 @@ const listTripQuestions = memoizeByIdentity((trip: Trip): string[] => {
         'What can I take in my cabin bag?',
       ]
     : [
-        nationalities.length > 1 && 'Which passport should I show, and where?',
+        nationalities.length > 1 && `Which passport should I use for ${country}?`,
         !nationalities.includes(trip.destCountry) && `Do I need a visa for ${country}?`,
         connectionQuestion,
         transitCountry &&
