@@ -210,3 +210,12 @@ describe('caching', () => {
     ).not.toBe(plan);
   });
 });
+
+test('an application is listed as a warning until it is ticked', () => {
+  const trip = buildTrip({ destAirport: 'JFK' });
+  const { status, task } = findFinding(trip, 'entry');
+  expect([status, findFinding(setTaskDone(trip, task, true), 'entry').status]).toEqual([
+    'warn',
+    'info',
+  ]);
+});

@@ -11,6 +11,7 @@ import { listArrivalCardFindings, listEuropeanSystemFindings } from './formaliti
 import { describePassportRule } from './passportChecks';
 import { findDualCitizenFinding, listPassportSteps } from './passportChoice';
 import { listProofFindings } from './proofs';
+import { isTicked } from './tasks';
 
 function describePassportSteps({ border, selected }: BorderPlan): Finding {
   return {
@@ -28,7 +29,16 @@ function describePassportSteps({ border, selected }: BorderPlan): Finding {
 export const listDocumentFindings = memoizePlan((trip, context): Finding[] => {
   const { findings, borders } = planDocuments(trip, context);
   const dualBorders = borders.filter(({ recommendation }) => recommendation);
-  return [...findings, ...dualBorders.map(describePassportSteps)];
+  const openApplicationIds = borders.flatMap(({ selected: { entry } }) =>
+    entry.isApplicationNeeded && !isTicked(trip, entry.finding) ? entry.finding.id : [],
+  );
+  // There is no verdict beside this list, so an open application must stand out by itself.
+  const markedFindings = findings.map((finding): Finding =>
+    finding.status === 'info' && openApplicationIds.includes(finding.id)
+      ? { ...finding, status: 'warn' }
+      : finding,
+  );
+  return [...markedFindings, ...dualBorders.map(describePassportSteps)];
 });
 
 /** The checks of the passport in use at each border. */

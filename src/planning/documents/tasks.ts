@@ -1,7 +1,9 @@
 import { groupBy } from '../../model/collections';
 import { findMostSevere, type Finding } from '../../model/finding';
 import { MILESTONES, type TaskDraft } from '../../model/task';
+import type { Trip } from '../../model/trip';
 import { memoizePlan } from '../context';
+import { getTaskState } from '../timeline/taskState';
 import { planDocuments } from './documentPlan';
 
 /** Earliest first. Findings can share a task id, and the most severe one then words the task. */
@@ -11,6 +13,10 @@ export function collectTasks(findings: readonly Finding[]): TaskDraft[] {
     .sort(
       (left, right) => MILESTONES.indexOf(left.milestone) - MILESTONES.indexOf(right.milestone),
     );
+}
+
+export function isTicked(trip: Trip, { task }: Finding): boolean {
+  return task !== undefined && getTaskState(trip, task).done;
 }
 
 /** True for a task that ends with new passport details in the trip editor. */

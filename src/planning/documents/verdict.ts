@@ -10,7 +10,7 @@ import { planDocuments } from './documentPlan';
 import { getDifficulty } from './entryRequirement';
 import { getPermissionName } from './entryWording';
 import type { PassportOption } from './passportChoice';
-import { collectTasks } from './tasks';
+import { collectTasks, isTicked } from './tasks';
 
 const NEED_PREFIX = 'you need ';
 
@@ -30,10 +30,6 @@ export interface Verdict {
   certificates: Finding[];
   tasks: TaskDraft[];
   nextTask?: TaskDraft;
-}
-
-function isTicked(trip: Trip, { task }: Finding): boolean {
-  return task !== undefined && getTaskState(trip, task).done;
 }
 
 /**
