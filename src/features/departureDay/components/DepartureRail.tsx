@@ -27,22 +27,30 @@ export function DepartureRail({ schedule, isArrivalLate }: DepartureRailProps): 
       <View className="-mb-3">
         {steps.map(({ name, title, detail, date, time }, index) => (
           <RailItem key={name} icon={STEP_ICONS[name]} isLast={index === steps.length - 1}>
-            <View accessible className="min-h-11 flex-row gap-2">
-              <View className="flex-1">
-                <Text variant="label">{title}</Text>
-                {name === 'airportArrival' && isArrivalLate ? (
-                  <Text variant="caption" tone="fail">
-                    After bag drop closes
-                  </Text>
-                ) : (
-                  <Text variant="caption">{detail}</Text>
-                )}
-              </View>
-              <View className="items-end">
+            <View accessible className="min-h-11">
+              <View className="flex-row gap-2">
+                <Text variant="label" className="flex-1">
+                  {title}
+                </Text>
                 <Text variant="heading" tone="navy">
                   {time}
                 </Text>
-                {date !== flightDate && <Text variant="caption">{formatWeekdayDate(date)}</Text>}
+              </View>
+              <View className="flex-row justify-between gap-2">
+                {name === 'airportArrival' && isArrivalLate ? (
+                  <Text variant="caption" tone="fail" className="flex-1">
+                    After bag drop closes
+                  </Text>
+                ) : (
+                  <Text variant="caption" className="flex-1">
+                    {detail}
+                  </Text>
+                )}
+                {date !== flightDate && (
+                  <Text variant="caption" tone="navy">
+                    {formatWeekdayDate(date)}
+                  </Text>
+                )}
               </View>
             </View>
           </RailItem>
