@@ -1,9 +1,9 @@
 import { readFile } from 'node:fs/promises';
 import type { Page } from '@playwright/test';
-import { extractText } from 'unpdf';
 import type { SeedData } from '../../dev/samples/storageEntries';
 import { buildBookedTrip, HOTEL, TOUR } from '../support/bookedTrip';
 import { expect, getButton, openApp, test } from './support/app';
+import { printToPageTexts } from './support/pdf';
 
 const CONTACT = { id: 'contact', name: 'Next of kin', phone: '+44 20 7946 0999' };
 
@@ -19,10 +19,7 @@ async function openExport(page: Page, seedData: SeedData = {}) {
 async function printPages(page: Page) {
   await getButton(page, 'Print or save as PDF').click();
   const html = await page.locator('iframe[data-printed]').getAttribute('srcdoc');
-  const printPage = await page.context().newPage();
-  await printPage.setContent(html ?? '');
-  const { text } = await extractText(new Uint8Array(await printPage.pdf({ format: 'A4' })));
-  return text.map((pageText) => pageText.replace(/\s+/g, ' '));
+  return printToPageTexts(page.context(), html ?? '');
 }
 
 test('acceptance 12: the PDF holds the itinerary, the tasks and the emergency card', async ({

@@ -1,3 +1,4 @@
+import { removeDuplicates } from '../../model/collections';
 import type { MedicalCard } from '../../model/emergency';
 import type { Medication } from '../../model/health';
 import { normalizeText } from '../../model/text';
@@ -19,17 +20,28 @@ const FILLER_WORDS = new Set(
   'with when only each once twice take daily morning night travel type mild none known'.split(' '),
 );
 
+function toCompactText(text: string): string {
+  return text.replace(SEPARATORS, '').toUpperCase();
+}
+
+function maskCode(text: string, code: string): string {
+  return text.replace(new RegExp([...code].join(`${SEPARATORS.source}*`), 'gi'), MASK);
+}
+
 /** Returns a function that masks each of `references`, whatever its letter case and separators. */
 export function createReferenceMasker(references: readonly string[]): TextFilter {
-  const patterns = references
-    .flatMap((reference) => [reference, ...(reference.match(EMBEDDED_CODES) ?? [])])
-    .map((reference) => [...reference.replace(SEPARATORS, '')])
-    .filter((characters) => characters.length >= MIN_REFERENCE_LENGTH)
-    .sort((left, right) => right.length - left.length)
-    .map((characters) => characters.join(`${SEPARATORS.source}*`));
-  if (patterns.length === 0) return (text) => text;
-  const pattern = new RegExp(patterns.join('|'), 'gi');
-  return (text) => text.replace(pattern, MASK);
+  const codes = removeDuplicates(
+    references
+      .flatMap((reference) => [reference, ...(reference.match(EMBEDDED_CODES) ?? [])])
+      .map(toCompactText),
+  )
+    .filter((code) => code.length >= MIN_REFERENCE_LENGTH)
+    .sort((left, right) => right.length - left.length);
+  return (text) => {
+    // Few texts hold a code, and a substring search is far cheaper than compiling a pattern.
+    const compactText = toCompactText(text);
+    return codes.filter((code) => compactText.includes(code)).reduce(maskCode, text);
+  };
 }
 
 function listMedicalTerms(phrase: string): string[] {
