@@ -12,7 +12,7 @@ export const tripLeadTimesSchema = object({
   outbound: leadTimesSchema,
   homebound: leadTimesSchema,
 });
-export type TripLeadTimes = InferType<typeof tripLeadTimesSchema>;
+type TripLeadTimes = InferType<typeof tripLeadTimesSchema>;
 
 const TYPICAL_LEAD_TIMES: LeadTimes = {
   homeToAirportMin: 60,

@@ -7,7 +7,7 @@ import {
   readLocalClock,
 } from '../../../test/support/awkwardTimes';
 import { buildContext } from '../../../test/support/planContext';
-import { MS_PER_MINUTE } from '../../model/dates';
+import { addDays, MS_PER_MINUTE } from '../../model/dates';
 import type { Direction, LeadTimes } from '../../model/leadTimes';
 import type { Trip } from '../../model/trip';
 import { listInstants } from '../../reference/places/timeZones';
@@ -25,10 +25,11 @@ const FLIGHT_HOME = buildLeg({
 });
 
 function buildTripDeparting(depLocal: string, leadTimes?: Partial<LeadTimes>, fromAirport = 'LHR') {
+  const arrLocal = `${addDays(depLocal.slice(0, 10), 2)}T07:50`;
   return buildTrip({
     departDate: depLocal.slice(0, 10),
     returnDate: '2027-12-20',
-    legs: [buildLeg({ fromAirport, toAirport: 'HND', depLocal, arrLocal: depLocal }), FLIGHT_HOME],
+    legs: [buildLeg({ fromAirport, toAirport: 'HND', depLocal, arrLocal }), FLIGHT_HOME],
     leadTimes: {
       outbound: { arriveBeforeMin: 120, homeToAirportMin: 45, checkInOpensHrs: 24, ...leadTimes },
       homebound: { arriveBeforeMin: 180, homeToAirportMin: 30, checkInOpensHrs: 48 },

@@ -1,7 +1,8 @@
 import { MINUTES_PER_HOUR, MS_PER_MINUTE, type Instant } from '../../model/dates';
 import type { Direction } from '../../model/leadTimes';
 import type { Trip } from '../../model/trip';
-import { getDepartureZone } from '../itinerary/entryZones';
+import { toInstant } from '../../reference/places/timeZones';
+import { getAirportZone } from '../itinerary/entryZones';
 import { findHomeboundJourney, findOutboundJourney } from '../route/journeys';
 import type { TimedLeg } from '../route/timedLegs';
 
@@ -14,6 +15,7 @@ export interface DepartureTimes {
   flight: TimedLeg;
   /** The departure airport's IANA time zone, in which every instant here is shown. */
   zone: string;
+  departure: Instant;
   checkInOpens: Instant;
   leaveHome: Instant;
   airportArrival: Instant;
@@ -30,15 +32,21 @@ export function getDepartureTimes(trip: Trip, direction: Direction): DepartureTi
   const journey = direction === 'outbound' ? findOutboundJourney(trip) : findHomeboundJourney(trip);
   if (!journey) return undefined;
   const flight = journey.first;
+  // An airport that the data lacks is taken to share the zone of that end of the trip.
+  const zone =
+    flight.from?.tz ??
+    getAirportZone(direction === 'outbound' ? trip.originAirport : trip.destAirport);
+  const departure = toInstant(flight.leg.depLocal, zone);
   const { checkInOpensHrs, arriveBeforeMin, homeToAirportMin } = trip.leadTimes[direction];
-  const airportArrival = subtractMinutes(flight.departure, arriveBeforeMin);
+  const airportArrival = subtractMinutes(departure, arriveBeforeMin);
   return {
     flight,
-    zone: getDepartureZone(flight),
-    checkInOpens: subtractMinutes(flight.departure, checkInOpensHrs * MINUTES_PER_HOUR),
+    zone,
+    departure,
+    checkInOpens: subtractMinutes(departure, checkInOpensHrs * MINUTES_PER_HOUR),
     leaveHome: subtractMinutes(airportArrival, homeToAirportMin),
     airportArrival,
-    bagDrop: subtractMinutes(flight.departure, BAG_DROP_MINUTES),
-    gateClose: subtractMinutes(flight.departure, GATE_CLOSE_MINUTES),
+    bagDrop: subtractMinutes(departure, BAG_DROP_MINUTES),
+    gateClose: subtractMinutes(departure, GATE_CLOSE_MINUTES),
   };
 }

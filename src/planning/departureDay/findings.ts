@@ -6,9 +6,9 @@ import { toInstant, toLocalDateTime } from '../../reference/places/timeZones';
 import { BAG_DROP_MINUTES, GATE_CLOSE_MINUTES, type DepartureTimes } from './departureTimes';
 
 export function checkAirportArrival(trip: Trip, times: DepartureTimes): Finding | undefined {
-  const { airportArrival, bagDrop, gateClose, flight } = times;
+  const { airportArrival, bagDrop, gateClose, departure } = times;
   if (airportArrival <= bagDrop) return undefined;
-  const leadTime = formatCount(countMinutesBetween(airportArrival, flight.departure), 'minute');
+  const leadTime = formatCount(countMinutesBetween(airportArrival, departure), 'minute');
   const plan = `You plan to arrive ${leadTime} before the flight.`;
   if (airportArrival >= gateClose)
     return {
@@ -36,10 +36,10 @@ function getUtcOffset(instant: Instant, zone: string): number {
 }
 
 export function checkClockChange(times: DepartureTimes): Finding | undefined {
-  const { checkInOpens, leaveHome, flight, zone } = times;
+  const { checkInOpens, leaveHome, departure, zone } = times;
   const firstInstant = Math.min(checkInOpens, leaveHome);
-  if (getUtcOffset(firstInstant, zone) === getUtcOffset(flight.departure, zone)) return undefined;
-  const isAfterLeaving = getUtcOffset(leaveHome, zone) !== getUtcOffset(flight.departure, zone);
+  if (getUtcOffset(firstInstant, zone) === getUtcOffset(departure, zone)) return undefined;
+  const isAfterLeaving = getUtcOffset(leaveHome, zone) !== getUtcOffset(departure, zone);
   return {
     id: 'clockChange',
     status: 'info',

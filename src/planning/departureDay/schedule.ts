@@ -18,9 +18,9 @@ import {
   type DepartureTimes,
 } from './departureTimes';
 
-export type StepName = Exclude<keyof DepartureTimes, 'flight' | 'zone'>;
+export type StepName = Exclude<keyof DepartureTimes, 'flight' | 'zone' | 'departure'>;
 
-export interface DepartureStep {
+interface DepartureStep {
   name: StepName;
   title: string;
   /** How the time was worked out. */
@@ -71,7 +71,7 @@ export function buildDepartureSchedule(
   const leaveHome = createStep(
     'leaveHome',
     LEAVE_TITLES[direction],
-    `${formatDuration(homeToAirportMin)} to ${airportName}`,
+    `${formatDuration(homeToAirportMin)} to get there`,
   );
   const steps = [
     checkInOpens,

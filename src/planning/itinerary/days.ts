@@ -4,7 +4,7 @@ import type { Trip } from '../../model/trip';
 import { getTripEndDate } from '../route/tripDates';
 import { listItineraryEntries, type ItineraryEntry } from './entries';
 
-export interface ItineraryDay {
+interface ItineraryDay {
   date: IsoDate;
   /** "Day 3", "Before the trip" or "After the trip" */
   label: string;

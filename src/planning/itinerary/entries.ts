@@ -16,7 +16,7 @@ import { getCityName } from '../../reference/places/airports';
 import { toInstant } from '../../reference/places/timeZones';
 import { findHomeboundJourney, listJourneys, type Journey } from '../route/journeys';
 import { sortLegs, type TimedLeg } from '../route/timedLegs';
-import { getDepartureZone, getStartZone, MIDDAY, NIGHT_TIME } from './entryZones';
+import { getAirportZone, getStartZone, MIDDAY, NIGHT_TIME } from './entryZones';
 
 interface EntryContent {
   /** Unique within the trip, and unchanged by an edit. */
@@ -78,7 +78,7 @@ function createFlightEntry(flight: TimedLeg): FlightEntry {
     title: `${getCityName(fromAirport)} to ${getCityName(toAirport)}`,
     date: getDatePart(depLocal),
     time: getTimePart(depLocal),
-    zone: getDepartureZone(flight),
+    zone: getAirportZone(fromAirport),
     instant: flight.departure,
     flight,
   };

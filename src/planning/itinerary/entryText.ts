@@ -11,7 +11,7 @@ export function joinDetails(parts: readonly (string | false | undefined)[]): str
 }
 
 /** "3 nights", or undefined when no check-out is entered. */
-export function formatNights({ start, end }: Booking): string | undefined {
+function formatNights({ start, end }: Booking): string | undefined {
   if (!end) return undefined;
   const nightCount = countDaysBetween(getDatePart(start), getDatePart(end));
   return nightCount === 0 ? 'Day room' : formatCount(nightCount, 'night');

@@ -9,17 +9,12 @@ import {
 import type { Trip } from '../../model/trip';
 import { findAirport } from '../../reference/places/airports';
 import { isKnownZone } from '../../reference/places/timeZones';
-import { sortLegs, type TimedLeg } from '../route/timedLegs';
+import { sortLegs } from '../route/timedLegs';
 
 const FALLBACK_ZONE = 'UTC';
 /** A room is where the user is in the small hours after check-in, however late the flight lands. */
 export const NIGHT_TIME = '04:00';
 export const MIDDAY = '12:00';
-
-/** The zone in which `departure` reads as the time on the ticket, also for an unknown airport. */
-export function getDepartureZone({ from, to }: TimedLeg): string {
-  return (from ?? to)?.tz ?? FALLBACK_ZONE;
-}
 
 /** A restored backup can name a zone that the bundled table lacks. */
 function toKnownZone(zone: string): string {
