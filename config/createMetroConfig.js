@@ -8,6 +8,8 @@ const repositoryRoot = path.resolve(__dirname, '..');
 module.exports = function createMetroConfig(projectRoot) {
   const config = getDefaultConfig(projectRoot);
   config.watchFolders = [repositoryRoot];
+  // An export inlines this variable, and Metro would otherwise reuse a file cached with another.
+  config.cacheVersion = `api:${process.env.EXPO_PUBLIC_API_URL ?? ''}`;
   // Inline requires defer each screen's modules until it opens, which shortens start-up.
   config.transformer.getTransformOptions = async () => ({
     transform: { experimentalImportSupport: true, inlineRequires: true },

@@ -13,19 +13,20 @@ interface ExportOptions {
 
 /** Runs `expo export` and returns the output directory. */
 export function exportApp({ project, platform, outputName, apiUrl = '' }: ExportOptions): string {
-  const outputDirectory = path.join(REPOSITORY_ROOT, project, 'dist', outputName);
+  const projectDirectory = path.join(REPOSITORY_ROOT, project);
+  const outputDirectory = path.join(projectDirectory, 'dist', outputName);
   execFileSync(
     process.execPath,
     [
       require.resolve('expo/bin/cli'),
       'export',
-      project,
       '--platform',
       platform,
       '--output-dir',
       outputDirectory,
     ],
     {
+      cwd: projectDirectory,
       stdio: ['ignore', 'ignore', 'inherit'],
       env: {
         ...process.env,
