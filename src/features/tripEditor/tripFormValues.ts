@@ -32,6 +32,12 @@ export type TripFormValues = PassportValues & {
   preferences: Preferences;
 };
 
+/** The fields that the form holds exactly as the trip stores them. */
+type SharedFields = Pick<
+  TripDetails,
+  Exclude<keyof TripDetails & keyof TripFormValues, 'returnDate' | 'plannedDays'>
+>;
+
 export function suggestTripName({
   destAirport,
   departDate,
@@ -83,26 +89,22 @@ export function getNewTripValues(savedTrips: readonly Trip[]): TripFormValues {
   };
 }
 
-export function getTripValues(trip: Trip): TripFormValues {
-  const {
-    type,
-    originAirport,
-    destAirport,
-    departDate,
-    activities,
-    luggagePlan,
-    allowanceKg,
-    preferences,
-  } = trip;
+function pickSharedFields(source: SharedFields): SharedFields {
   return {
-    type,
-    originAirport,
-    destAirport,
-    departDate,
-    activities,
-    luggagePlan,
-    allowanceKg,
-    preferences,
+    type: source.type,
+    originAirport: source.originAirport,
+    destAirport: source.destAirport,
+    departDate: source.departDate,
+    activities: source.activities,
+    luggagePlan: source.luggagePlan,
+    allowanceKg: source.allowanceKg,
+    preferences: source.preferences,
+  };
+}
+
+export function getTripValues(trip: Trip): TripFormValues {
+  return {
+    ...pickSharedFields(trip),
     returnDate: trip.returnDate ?? '',
     plannedDays: String(trip.plannedDays ?? ''),
     customName: trip.name === suggestTripName(trip) ? null : trip.name,
@@ -123,30 +125,13 @@ function listPassports(values: TripFormValues): TravellerPassport[] {
 }
 
 export function toTripDetails(values: TripFormValues): TripDetails {
-  const {
-    type,
-    originAirport,
-    destAirport,
-    departDate,
-    activities,
-    luggagePlan,
-    allowanceKg,
-    preferences,
-  } = values;
   const plannedDays = values.plannedDays.trim();
   return {
-    type,
-    originAirport,
-    destAirport,
-    departDate,
-    activities,
-    luggagePlan,
-    allowanceKg,
-    preferences,
+    ...pickSharedFields(values),
     name: values.customName?.trim() || suggestTripName(values),
-    destCountry: findAirport(destAirport)?.countryCode ?? '',
-    returnDate: type === 'return' ? values.returnDate : undefined,
-    plannedDays: type === 'oneWay' && plannedDays ? Number(plannedDays) : undefined,
+    destCountry: findAirport(values.destAirport)?.countryCode ?? '',
+    returnDate: values.type === 'return' ? values.returnDate : undefined,
+    plannedDays: values.type === 'oneWay' && plannedDays ? Number(plannedDays) : undefined,
     passports: listPassports(values),
   };
 }
