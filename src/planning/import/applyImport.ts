@@ -11,7 +11,7 @@ import type { TripEntries } from './reviewItems';
 /** A trip that ends this many times nearer to home than its destination is has come back. */
 const OPEN_JAW_DISTANCE_RATIO = 3;
 
-export type TripOutline = Partial<
+type TripOutline = Partial<
   Pick<TripDetails, 'type' | 'originAirport' | 'destAirport' | 'departDate' | 'returnDate'>
 >;
 

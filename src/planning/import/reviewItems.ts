@@ -29,7 +29,7 @@ interface ItemIdentity {
 }
 
 /** An unknown value is an empty string, and a date without a time has no "T" part. */
-export interface FlightItem extends ItemIdentity {
+interface FlightItem extends ItemIdentity {
   leg: Leg;
   boardingTime?: ClockTime;
   /** A stated arrival time whose date is unknown. The form offers it on the departure date. */
@@ -37,7 +37,7 @@ export interface FlightItem extends ItemIdentity {
 }
 
 /** `booking.zone` stays empty until the booking is added to a trip, whose flights suggest it. */
-export interface LodgingItem extends ItemIdentity {
+interface LodgingItem extends ItemIdentity {
   booking: Booking;
 }
 

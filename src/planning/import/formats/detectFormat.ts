@@ -1,6 +1,6 @@
 /** Formats are told by content, because mail apps and downloads often lose a file's extension. */
-export type BinaryFormat = 'archive' | 'pdf' | 'picture' | 'unsupportedFile';
-export type TextFormat = 'calendar' | 'json' | 'mail' | 'html' | 'text';
+type BinaryFormat = 'archive' | 'pdf' | 'picture' | 'unsupportedFile';
+type TextFormat = 'calendar' | 'json' | 'mail' | 'html' | 'text';
 
 const SIGNATURE_LENGTH = 64;
 const HEAD_LENGTH = 64 * 1024;

@@ -9,7 +9,7 @@ const BLOCK_TAG =
 /** Bounds the text of a microdata property, so that nested properties stay linear. */
 const MAX_PROPERTY_LENGTH = 500;
 
-export interface HtmlContent {
+interface HtmlContent {
   /** JSON-LD blocks and top-level microdata items. */
   items: unknown[];
   /** The visible text, with a line for each block and a tab between table cells. */

@@ -22,7 +22,7 @@ function foldCharacter(character: string): string {
   return folded;
 }
 
-export function foldText(text: string): string {
+function foldText(text: string): string {
   return text.replace(/[\u0080-\uffff]/g, foldCharacter).toLowerCase();
 }
 

@@ -174,6 +174,11 @@ describe('references', () => {
     expect(reservations.map(({ confirmation }) => confirmation)).toEqual([undefined, 'H-99881']);
   });
 
+  test('reads a reference from a row whose other cell is empty', () =>
+    expectFields(`Identity document   Booking code\n                    QX7T2M\n${ROUTE}`, {
+      confirmation: 'QX7T2M',
+    }));
+
   test('does not take a word for a reference', () =>
     expectFields(`${ROUTE}\nKEEP YOUR BOOKING REFERENCE HANDY.`, { confirmation: undefined }));
 });

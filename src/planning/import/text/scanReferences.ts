@@ -8,6 +8,7 @@ const LABEL = `\\b${REFERENCE_LABEL}(?![a-z])\\.?(?: ${NUMBER_WORD})?(?: ?\\([a-
 const LABELLED_CODE = new RegExp(`${LABEL}([-:# ]{0,5})(?:[a-z\\d]{2}/)?(${CODE})(?![\\w/@])`, 'g');
 const LABEL_ENDING_CELL = new RegExp(`${LABEL}[: ]{0,2}$`);
 const CODE_FILLING_CELL = new RegExp(`^${CODE}$`);
+const RECORD_LOCATOR = /^(?=.*\d)[a-z\d]{6}$/;
 const AIRLINE_QUALIFIER = /\b(?:airline|flight|carrier|check-in)\b/;
 
 function addReference(
@@ -46,7 +47,11 @@ export function scanReferences(
       addReference(line, [end - code.length, end], labelText, isCaseReliable);
   }
 
-  const headerCells = previousLine?.masked.split(CELL_SEPARATOR) ?? [];
+  const previousCells = previousLine?.masked.split(CELL_SEPARATOR) ?? [];
+  // Empty cells are lost with the line's indentation, so a lone locator has no column.
+  const headerCells = RECORD_LOCATOR.test(line.masked)
+    ? previousCells.filter((cell) => LABEL_ENDING_CELL.test(cell))
+    : previousCells;
   const cells = line.masked.split(CELL_SEPARATOR);
   if (headerCells.length !== cells.length || previousLine?.masked.includes('R')) return;
   let start = 0;
