@@ -6,7 +6,7 @@ export type TabParamList = { Trips: undefined; Today: undefined; Settings: undef
 
 export interface SectionParams {
   tripId: string;
-  /** The task to scroll to, when a reminder opened the screen. */
+  /** The task to open, when a reminder led to the screen. */
   taskId?: string;
 }
 

@@ -1,3 +1,4 @@
+import type { Booking } from '../../src/model/booking';
 import type { Leg } from '../../src/model/leg';
 import type { TravellerPassport } from '../../src/model/passport';
 import { DEFAULT_PREFERENCES } from '../../src/model/preferences';
@@ -50,4 +51,9 @@ export function buildTrip(overrides: Partial<Trip> = {}): Trip {
     Date.UTC(2027, 0, 8),
   );
   return { ...trip, ...overrides };
+}
+
+/** A lodging in Tokyo, unless overridden. */
+export function buildBooking(fields: Pick<Booking, 'title' | 'start'> & Partial<Booking>): Booking {
+  return { id: `booking-${fields.title}`, type: 'lodging', zone: 'Asia/Tokyo', ...fields };
 }

@@ -54,3 +54,8 @@ export function compareStrings(left: string, right: string): number {
 export function joinSentences(sentences: readonly (string | false | undefined)[]): string {
   return sentences.filter(Boolean).join(' ');
 }
+
+/** Joins the parts that are present: "From 15:00 · 3 nights". */
+export function joinDetails(parts: readonly (string | false | undefined)[]): string {
+  return parts.filter(Boolean).join(' · ');
+}

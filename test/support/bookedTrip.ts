@@ -1,5 +1,4 @@
-import { buildBooking } from '../../dev/samples/bookingBuilder';
-import { buildLeg, buildTrip } from '../../dev/samples/builders';
+import { buildBooking, buildLeg, buildTrip } from '../../dev/samples/builders';
 import type { Trip } from '../../src/model/trip';
 
 export const FLIGHT_OUT = buildLeg({

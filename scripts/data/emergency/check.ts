@@ -19,7 +19,7 @@ import {
 } from '../../../src/reference/emergency/missions';
 import { findCountry } from '../../../src/reference/places/countries';
 import { countryCodeField, readRecords, webUrlField, type SubjectCheck } from '../datasetCheck';
-import { advicePageField } from '../health/advice';
+import { advicePageField } from '../advice';
 
 const INTERNATIONAL_PHONE_PATTERN = /^\+\d[\d ]+$/;
 

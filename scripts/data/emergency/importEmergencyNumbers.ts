@@ -6,7 +6,7 @@ import {
 } from '../../../src/reference/emergency/emergencyNumbers';
 import { findCountry, getCountryNameInSentence } from '../../../src/reference/places/countries';
 import { readCsv, readJson, writeDataset } from '../files';
-import { ADVICE_SOURCES, toAdvicePage } from '../health/advice';
+import { ADVICE_SOURCES, toAdvicePage } from '../advice';
 import { CAVEATS, FALLBACK_COUNTRIES } from './numberOverrides';
 import { getDigits } from './phoneNumbers';
 

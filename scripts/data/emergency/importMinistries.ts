@@ -4,7 +4,7 @@ import {
   type UkConsularPageRecord,
 } from '../../../src/reference/emergency/ministries';
 import { readCsv, writeDataset } from '../files';
-import { ADVICE_SOURCES } from '../health/advice';
+import { ADVICE_SOURCES } from '../advice';
 
 const UNDATED_NOTE = 'Verify: from an undated list';
 const PHONE_NOTES: Record<string, string> = { US: 'Verify: undated, and listed with office hours' };

@@ -12,7 +12,7 @@ import {
 } from '../../../src/reference/emergency/missions';
 import { findCountry } from '../../../src/reference/places/countries';
 import { writeDataset } from '../files';
-import { ADVICE_SOURCES } from '../health/advice';
+import { ADVICE_SOURCES } from '../advice';
 import { findCityInText } from './cities';
 import {
   createCityLister,

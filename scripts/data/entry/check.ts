@@ -13,7 +13,7 @@ import { findOfficialPage, PORTAL_KINDS } from '../../../src/reference/entry/por
 import { findCountry } from '../../../src/reference/places/countries';
 import { SCHENGEN_AREA } from '../../../src/reference/places/entryAreas';
 import { countryCodeField, reviewDateField, webUrlField, type SubjectCheck } from '../datasetCheck';
-import { advicePageField } from '../health/advice';
+import { advicePageField } from '../advice';
 
 export { describeCoverage } from './coverage';
 

@@ -10,7 +10,7 @@ import { listEntryAdvice, type EntryAdvice } from '../../../src/reference/entry/
 import { listEntryNotices } from '../../../src/reference/entry/entryNotices';
 import { listEntryRules } from '../../../src/reference/entry/entryRules';
 import { listPassportCountries, VISA_MATRIX_DATE } from '../../../src/reference/entry/visaMatrix';
-import { citeAdvicePage } from '../../../src/reference/health/advicePage';
+import { citeAdvicePage } from '../../../src/reference/advicePage';
 import { listCountries } from '../../../src/reference/places/countries';
 
 const BASIS_LABELS: Record<Citation['basis'], string> = {

@@ -7,7 +7,7 @@ import {
 } from '../../../src/reference/entry/entryAdvice';
 import { hasCode } from '../../../src/reference/entry/entryTerms';
 import { findMatrixTerms, type MatrixCell } from '../../../src/reference/entry/visaMatrix';
-import type { AdvicePublisher } from '../../../src/reference/health/advicePage';
+import type { AdvicePublisher } from '../../../src/reference/advicePage';
 import { writeDataset } from '../files';
 import {
   ADVICE_SOURCES,
@@ -16,7 +16,7 @@ import {
   toAdvicePage,
   type Advice,
   type AdviceChapter,
-} from '../health/advice';
+} from '../advice';
 import { ADVICE_ANSWERS } from './adviceAnswers';
 import { parseQuickFacts, readPassportRules, type QuickFacts } from './passportRules';
 

@@ -3,7 +3,7 @@ import type { EntryNotice, NoticeKind } from '../../../src/reference/entry/entry
 import { getPassportName } from '../../../src/reference/entry/nationalities';
 import { getCountryNameInSentence } from '../../../src/reference/places/countries';
 import { readJson, writeDataset } from '../files';
-import { ADVICE_SOURCES } from '../health/advice';
+import { ADVICE_SOURCES } from '../advice';
 import { citeAdvice, citeSource, SECONDARY_SOURCE, type Provenance } from './citations';
 import { getList, readNationalityLists } from './listRules';
 import { SCHENGEN_CODES } from './regions';

@@ -8,7 +8,7 @@ import {
   findMatrixTerms,
   listPassportCountries,
 } from '../../../src/reference/entry/visaMatrix';
-import { citeAdvicePage } from '../../../src/reference/health/advicePage';
+import { citeAdvicePage } from '../../../src/reference/advicePage';
 import { readJson } from '../files';
 import { citeSource, type Provenance } from './citations';
 import { parseStatus } from './importMatrix';

@@ -3,7 +3,7 @@ import { removeDuplicates, sumBy } from '../../../src/model/collections';
 import type { IsoDate } from '../../../src/model/dates';
 import { createEnumField, createListField, textField } from '../../../src/model/schemaFields';
 import { isCitationOutdated } from '../../../src/model/citationAge';
-import { citeAdvicePage } from '../../../src/reference/health/advicePage';
+import { citeAdvicePage } from '../../../src/reference/advicePage';
 import { HEALTH_TOPICS, type HealthTopicRecord } from '../../../src/reference/health/healthTopics';
 import {
   ALL_MEDICINES,
@@ -14,7 +14,7 @@ import {
 import { SUBSTANCE_CLASSES, type SubstanceRecord } from '../../../src/reference/health/substances';
 import { CERTIFICATE_SCOPES } from '../../../src/reference/health/yellowFever';
 import { countryCodeField, readRecords, webUrlField, type SubjectCheck } from '../datasetCheck';
-import { advicePageField } from './advice';
+import { advicePageField } from '../advice';
 
 const substances = readRecords<SubstanceRecord>('health/substances.json');
 const ruleTargets = [

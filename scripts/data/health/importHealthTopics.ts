@@ -12,7 +12,7 @@ import {
   toAdvicePage,
   type Advice,
   type AdviceChapter,
-} from './advice';
+} from '../advice';
 
 type TopicPatterns = Partial<Record<HealthTopic, RegExp>>;
 

@@ -5,7 +5,7 @@ import {
   type RuleEffect,
 } from '../../../src/reference/health/medicationRules';
 import { readCsv, readJson, writeDataset } from '../files';
-import { ADVICE_SOURCES, toAdvicePage } from './advice';
+import { ADVICE_SOURCES, toAdvicePage } from '../advice';
 
 type RuleColumn =
   | 'country'

@@ -6,7 +6,7 @@ import { capitalizeFirst, formatCount, joinSentences } from '../../model/text';
 import type { EntryCategory } from '../../reference/entry/entryTerms';
 import { getPassportName } from '../../reference/entry/nationalities';
 import { listPortals, type Portal, type PortalKind } from '../../reference/entry/portals';
-import { createRuleFinding } from '../health/ruleFinding';
+import { createRuleFinding } from '../ruleFinding';
 import { getMilestoneDates } from '../timeline/milestones';
 import type { Crossing } from './crossing';
 import { hasRightOfEntry, needsApplication } from './entryRequirement';

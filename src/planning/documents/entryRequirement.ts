@@ -12,7 +12,7 @@ import {
 import { findOfficialPage, listPortals } from '../../reference/entry/portals';
 import { findVisaPolicyCountry, getPassportCountry } from '../../reference/entry/territories';
 import { decodeCell, findMatrixTerms, VISA_MATRIX_DATE } from '../../reference/entry/visaMatrix';
-import { citeAdvicePage } from '../../reference/health/advicePage';
+import { citeAdvicePage } from '../../reference/advicePage';
 import { getCountryNameInSentence } from '../../reference/places/countries';
 import { getEntryCountry } from '../../reference/places/entryAreas';
 

@@ -10,7 +10,7 @@ import {
 import { findEntryNotice } from '../../reference/entry/entryNotices';
 import { getCountryNameInSentence } from '../../reference/places/countries';
 import { getEntryArea } from '../../reference/places/entryAreas';
-import { createRuleFinding } from '../health/ruleFinding';
+import { createRuleFinding } from '../ruleFinding';
 import { getOriginCountry } from '../route/stays';
 import { findMilestoneForDate } from '../timeline/milestones';
 import type { Border } from './borders';

@@ -7,7 +7,7 @@ import { joinSentences } from '../../model/text';
 import type { Trip } from '../../model/trip';
 import { getPassportName } from '../../reference/entry/nationalities';
 import { SCHENGEN_AREA } from '../../reference/places/entryAreas';
-import { createRuleFinding } from '../health/ruleFinding';
+import { createRuleFinding } from '../ruleFinding';
 import { getTripEndDate, isTripLengthAssumed } from '../route/tripDates';
 import type { Crossing } from './crossing';
 import { hasRightOfEntry } from './entryRequirement';

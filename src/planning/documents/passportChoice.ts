@@ -6,7 +6,7 @@ import type { EntryCategory } from '../../reference/entry/entryTerms';
 import { getPassportName } from '../../reference/entry/nationalities';
 import { getCountryNameInSentence } from '../../reference/places/countries';
 import { getEntryArea, type EntryArea } from '../../reference/places/entryAreas';
-import { createRuleFinding } from '../health/ruleFinding';
+import { createRuleFinding } from '../ruleFinding';
 import { getOriginCountry } from '../route/stays';
 import type { Crossing } from './crossing';
 import type { EntryAnswer } from './entryAnswer';

@@ -11,7 +11,7 @@ import {
 } from '../../reference/entry/entryAdvice';
 import { findEntryNotice } from '../../reference/entry/entryNotices';
 import { getNationalityName } from '../../reference/entry/nationalities';
-import { citeAdvicePage } from '../../reference/health/advicePage';
+import { citeAdvicePage } from '../../reference/advicePage';
 import type { Border } from './borders';
 
 export const MAX_PASSPORT_AGE_YEARS = 10;

@@ -6,8 +6,8 @@ import {
   type EntryAdvice,
   type Proof,
 } from '../../reference/entry/entryAdvice';
-import { citeAdvicePage } from '../../reference/health/advicePage';
-import { createRuleFinding } from '../health/ruleFinding';
+import { citeAdvicePage } from '../../reference/advicePage';
+import { createRuleFinding } from '../ruleFinding';
 import { isVisitor, type Crossing } from './crossing';
 import { createDocumentTask } from './findingParts';
 import { findInsuranceRequirement } from './insuranceRequirement';

@@ -4,7 +4,7 @@ import type { Finding, Status } from '../../model/finding';
 import { formatCount, joinSentences } from '../../model/text';
 import type { Trip } from '../../model/trip';
 import { findEntryNotice } from '../../reference/entry/entryNotices';
-import { createRuleFinding } from '../health/ruleFinding';
+import { createRuleFinding } from '../ruleFinding';
 import { getTripEndDate } from '../route/tripDates';
 import { listBorders, type Visit } from './borders';
 import { isVisitor, type Crossing } from './crossing';

@@ -10,7 +10,7 @@ import {
   type EmergencyLine,
   type EmergencyService,
 } from '../../reference/emergency/emergencyNumbers';
-import { citeAdvicePage } from '../../reference/health/advicePage';
+import { citeAdvicePage } from '../../reference/advicePage';
 
 export interface EmergencyCall {
   /** "Ambulance and fire" */

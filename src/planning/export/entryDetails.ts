@@ -2,12 +2,12 @@ import type { Booking } from '../../model/booking';
 import { formatDuration, formatWeekdayDate } from '../../model/dateFormat';
 import { getDatePart, getTimePart } from '../../model/dates';
 import type { Leg } from '../../model/leg';
+import { joinDetails } from '../../model/text';
 import { findAirport } from '../../reference/places/airports';
 import { findFlightAirline, formatFlightNumber } from '../flights/flightNumber';
 import { getFlightMinutes } from '../flights/legTimes';
 import { getTerminalName } from '../flights/terminals';
 import type { FlightEntry } from '../itinerary/entries';
-import { joinDetails } from '../itinerary/entryText';
 import { removeEmptyLines } from './documentModel';
 
 /** "Thu 10 Jun 10:00", or "Thu 10 Jun" when no time is known. */

@@ -10,7 +10,7 @@ import { getCountryNameInSentence } from '../../reference/places/countries';
 import { getEntryArea, getEntryCountry } from '../../reference/places/entryAreas';
 import { getDifficulty, getEntryRequirement, hasRightOfEntry } from '../documents/entryRequirement';
 import { describePermit } from '../documents/permits';
-import { createRuleFinding } from '../health/ruleFinding';
+import { createRuleFinding } from '../ruleFinding';
 import { addConfirmTask, type EstimatedLayover } from './connection';
 import { describeEntry, getAreaName } from './landsideStops';
 import type { BorderStop } from './layovers';

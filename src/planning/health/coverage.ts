@@ -8,7 +8,7 @@ import { findInsuranceRequirement } from '../documents/insuranceRequirement';
 import { listTicketChanges } from '../emergency/tripFlights';
 import { isDomesticTrip, listStayCountries, listTransitCountries } from '../route/stays';
 import { countTripDays, formatTripDates } from '../route/tripDates';
-import { createRuleFinding } from './ruleFinding';
+import { createRuleFinding } from '../ruleFinding';
 
 export interface CoverageItem {
   /** Includes the facts that were checked, so that a tick lapses when they change. */

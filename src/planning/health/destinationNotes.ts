@@ -1,10 +1,10 @@
 import type { IsoDate } from '../../model/dates';
 import { NOT_IN_DATA_MESSAGE, type Finding } from '../../model/finding';
 import { formatList } from '../../model/text';
-import { citeAdvicePage } from '../../reference/health/advicePage';
+import { citeAdvicePage } from '../../reference/advicePage';
 import { listHealthTopicRecords, type HealthTopic } from '../../reference/health/healthTopics';
 import { getCountryNameInSentence } from '../../reference/places/countries';
-import { createRuleFinding } from './ruleFinding';
+import { createRuleFinding } from '../ruleFinding';
 
 /** `title` is followed by the country's name. */
 type Note = Pick<Finding, 'id' | 'status' | 'title' | 'reason'>;

@@ -4,7 +4,7 @@ import { NOT_IN_DATA_MESSAGE, type Finding, type Link, type Status } from '../..
 import type { Medication } from '../../model/health';
 import { formatList, joinSentences, normalizeText } from '../../model/text';
 import type { Trip } from '../../model/trip';
-import { citeAdvicePage } from '../../reference/health/advicePage';
+import { citeAdvicePage } from '../../reference/advicePage';
 import {
   CONTROLLED_MEDICINES_CITATION,
   COUNTRY_REGULATIONS_URL,
@@ -20,7 +20,7 @@ import {
   type CountryRestrictions,
   type RuleMatch,
 } from './medicationRestrictions';
-import { createRuleFinding } from './ruleFinding';
+import { createRuleFinding } from '../ruleFinding';
 
 const EFFECT_PHRASES: Record<RuleEffect, string> = {
   banned: 'listed as banned in',

@@ -4,7 +4,7 @@ import { memoizeByIdentity } from '../../model/memoize';
 import type { TaskDraft } from '../../model/task';
 import { formatList, joinSentences } from '../../model/text';
 import type { Trip } from '../../model/trip';
-import { citeAdvicePage } from '../../reference/health/advicePage';
+import { citeAdvicePage } from '../../reference/advicePage';
 import {
   hasYellowFeverRisk,
   listYellowFeverRules,
@@ -14,7 +14,7 @@ import { formatCountryList, getCountryNameInSentence } from '../../reference/pla
 import { memoizePlan } from '../context';
 import { getOriginCountry, isDomesticTrip, listStayCountries } from '../route/stays';
 import { listRouteStops, type RouteStop } from './routeStops';
-import { createRuleFinding } from './ruleFinding';
+import { createRuleFinding } from '../ruleFinding';
 
 interface RuleOutcome {
   /** `warn`: a certificate is required. `verify`: it may be. `pass`: not on this route. */

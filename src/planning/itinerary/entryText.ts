@@ -1,14 +1,9 @@
 import type { Booking } from '../../model/booking';
 import { formatWeekdayDate } from '../../model/dateFormat';
 import { countDaysBetween, getDatePart, getTimePart } from '../../model/dates';
-import { formatCount } from '../../model/text';
+import { formatCount, joinDetails } from '../../model/text';
 import type { BookingEntry } from './entries';
 import { formatZone } from './entryZones';
-
-/** Joins the parts that are present: "From 15:00 · 3 nights". */
-export function joinDetails(parts: readonly (string | false | undefined)[]): string {
-  return parts.filter(Boolean).join(' · ');
-}
 
 /** "3 nights", or undefined when no check-out is entered. */
 function formatNights({ start, end }: Booking): string | undefined {

@@ -1,6 +1,5 @@
 import fc from 'fast-check';
-import { buildBooking } from '../../../dev/samples/bookingBuilder';
-import { buildLeg, buildTrip } from '../../../dev/samples/builders';
+import { buildBooking, buildLeg, buildTrip } from '../../../dev/samples/builders';
 import {
   awkwardAirportArbitrary,
   clockChangeDayArbitrary,

@@ -53,7 +53,7 @@ function getStayZone(trip: Trip, { date, milestone }: TimelineTask): string {
 function getTimeAfterDeparture(trip: Trip, task: TimelineTask): ReminderTime | undefined {
   const zone = getStayZone(trip, task);
   const takeOff =
-    getDepartureTimes(trip, 'outbound')?.flight.departure ??
+    getDepartureTimes(trip, 'outbound')?.departure ??
     toInstant(joinDateTime(trip.departDate, '23:59'), getOriginZone(trip));
   const firstDate = addDays(getLastMorningBefore(takeOff, zone).date, 1);
   if (task.date >= firstDate) return getMorningOn(task.date, zone);

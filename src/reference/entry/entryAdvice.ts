@@ -2,7 +2,7 @@ import { groupBy } from '../../model/collections';
 import type { IsoDate } from '../../model/dates';
 import { createLazy } from '../../model/memoize';
 import type { Dataset } from '../dataset';
-import type { AdvicePage, AdvicePublisher } from '../health/advicePage';
+import type { AdvicePage, AdvicePublisher } from '../advicePage';
 import type { MatrixCell } from './visaMatrix';
 
 /** The nationality that each government's advice is written for. */

@@ -1,7 +1,7 @@
 import { groupBy } from '../../model/collections';
 import { createLazy } from '../../model/memoize';
 import type { Dataset } from '../dataset';
-import type { AdvicePage } from './advicePage';
+import type { AdvicePage } from '../advicePage';
 
 export const HEALTH_TOPICS = [
   'malaria',

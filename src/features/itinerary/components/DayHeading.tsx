@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { Text } from '../../../components/Text';
 import { formatWeekdayDate } from '../../../model/dateFormat';
 import type { IsoDate } from '../../../model/dates';
-import { joinDetails } from '../../../planning/itinerary/entryText';
+import { joinDetails } from '../../../model/text';
 import { useToday } from '../../../store/planContext';
 
 export function DayHeading({ date, label }: { date: IsoDate; label: string }): ReactElement {

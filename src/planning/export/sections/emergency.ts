@@ -1,14 +1,13 @@
 import { removeDuplicates } from '../../../model/collections';
 import type { Contact } from '../../../model/emergency';
 import { NOT_IN_DATA_MESSAGE } from '../../../model/finding';
-import { capitalizeFirst, formatList } from '../../../model/text';
+import { capitalizeFirst, formatList, joinDetails } from '../../../model/text';
 import { getCountryName, getCountryNameInSentence } from '../../../reference/places/countries';
 import type { Embassy } from '../../emergency/embassies';
 import { buildEmergencyPlan, type CountryEmergencyPlan } from '../../emergency/emergencyPlan';
 import type { EmergencyCall } from '../../emergency/localNumbers';
 import { listEmergencyLocations } from '../../emergency/locations';
 import { buildPlaybooks } from '../../emergency/playbooks';
-import { joinDetails } from '../../itinerary/entryText';
 import { removeEmptyLines, type DocumentGroup, type DocumentRow } from '../documentModel';
 import type { RedactedPlan } from '../redactPlan';
 

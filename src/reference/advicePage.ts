@@ -1,5 +1,5 @@
-import type { IsoDate } from '../../model/dates';
-import type { Citation } from '../../model/finding';
+import type { IsoDate } from '../model/dates';
+import type { Citation } from '../model/finding';
 
 export const ADVICE_PUBLISHERS = {
   uk: { name: 'UK government travel advice', baseUrl: 'https://www.gov.uk/foreign-travel-advice/' },

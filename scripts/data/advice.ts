@@ -1,15 +1,15 @@
 import { readdirSync } from 'node:fs';
 import path from 'node:path';
 import { tuple } from 'yup';
-import { createEnumField, textField } from '../../../src/model/schemaFields';
-import type { DataSource } from '../../../src/reference/dataset';
+import { createEnumField, textField } from '../../src/model/schemaFields';
+import type { DataSource } from '../../src/reference/dataset';
 import {
   ADVICE_PUBLISHERS,
   type AdvicePage,
   type AdvicePublisher,
-} from '../../../src/reference/health/advicePage';
-import { reviewDateField } from '../datasetCheck';
-import { readJson } from '../files';
+} from '../../src/reference/advicePage';
+import { reviewDateField } from './datasetCheck';
+import { readJson } from './files';
 
 const PUBLISHERS = Object.keys(ADVICE_PUBLISHERS) as AdvicePublisher[];
 

@@ -1,6 +1,6 @@
-import { isCitationOutdated } from '../../model/citationAge';
-import type { IsoDate } from '../../model/dates';
-import { getSeverity, type Citation, type Finding } from '../../model/finding';
+import { isCitationOutdated } from '../model/citationAge';
+import type { IsoDate } from '../model/dates';
+import { getSeverity, type Citation, type Finding } from '../model/finding';
 
 /** A rule of unknown age or more than a year old is at least a Verify item, and says why. */
 export function createRuleFinding(
