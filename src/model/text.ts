@@ -50,12 +50,19 @@ export function compareStrings(left: string, right: string): number {
   return left < right ? -1 : 1;
 }
 
-/** Leaves out the sentences that do not apply. */
-export function joinSentences(sentences: readonly (string | false | undefined)[]): string {
-  return sentences.filter(Boolean).join(' ');
+/** A part that does not apply is false, undefined or empty. */
+type OptionalParts = readonly (string | false | undefined)[];
+
+export function removeEmptyParts(parts: OptionalParts): string[] {
+  return parts.filter((part): part is string => Boolean(part));
 }
 
-/** Joins the parts that are present: "From 15:00 · 3 nights". */
-export function joinDetails(parts: readonly (string | false | undefined)[]): string {
-  return parts.filter(Boolean).join(' · ');
+function createJoiner(separator: string): (parts: OptionalParts) => string {
+  return (parts) => removeEmptyParts(parts).join(separator);
 }
+
+export const joinSentences = createJoiner(' ');
+/** "3 flights, 2 bookings" */
+export const joinPhrases = createJoiner(', ');
+/** "From 15:00 · 3 nights" */
+export const joinDetails = createJoiner(' · ');

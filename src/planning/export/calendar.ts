@@ -8,11 +8,11 @@ import {
   type Instant,
   type IsoDate,
 } from '../../model/dates';
+import { removeEmptyParts } from '../../model/text';
 import { toInstant } from '../../reference/places/timeZones';
 import { listItineraryEntries, type FlightEntry } from '../itinerary/entries';
 import { formatZone, getEndZone, getStartZone } from '../itinerary/entryZones';
 import type { TimelineTask } from '../timeline/timeline';
-import { removeEmptyLines } from './documentModel';
 import {
   formatAirport,
   formatDateTime,
@@ -89,7 +89,7 @@ function createBookingEvent(booking: Booking): CalendarEvent {
     id: `booking:${id}`,
     summary: title,
     location: address,
-    details: removeEmptyLines([
+    details: removeEmptyParts([
       `${startLabel} ${formatDateTime(start)} (${formatZone(getStartZone(booking))})`,
       end && `${endLabel} ${formatDateTime(end)} (${formatZone(getEndZone(booking))})`,
       ...listBookingDetails(booking),
@@ -103,7 +103,7 @@ function createTaskEvent({ id, title, reason, date, url }: TimelineTask): Calend
     ...createAllDayPeriod(date),
     id: `task:${id}`,
     summary: title,
-    details: removeEmptyLines([reason, url]),
+    details: removeEmptyParts([reason, url]),
   };
 }
 

@@ -1,4 +1,5 @@
 import type { Citation, Finding, Status } from '../../model/finding';
+import { removeEmptyParts } from '../../model/text';
 
 /** The unit that never splits across pages. Every string is plain text. */
 export interface DocumentRow {
@@ -37,10 +38,6 @@ export interface PlanDocument {
   sections: DocumentSection[];
 }
 
-export function removeEmptyLines(lines: readonly (string | false | undefined)[]): string[] {
-  return lines.filter((line): line is string => Boolean(line));
-}
-
 export function toFindingRow({
   status,
   title,
@@ -49,7 +46,7 @@ export function toFindingRow({
   origin,
   citation,
 }: Finding): DocumentRow {
-  const details = removeEmptyLines([
+  const details = removeEmptyParts([
     origin === 'guidance' && reason ? `General guidance: ${reason}` : reason,
     link && link.url !== citation?.sourceUrl && `${link.label}: ${link.url}`,
   ]);

@@ -2,13 +2,12 @@ import type { Booking } from '../../model/booking';
 import { formatDuration, formatWeekdayDate } from '../../model/dateFormat';
 import { getDatePart, getTimePart } from '../../model/dates';
 import type { Leg } from '../../model/leg';
-import { joinDetails } from '../../model/text';
+import { joinDetails, removeEmptyParts } from '../../model/text';
 import { findAirport } from '../../reference/places/airports';
 import { findFlightAirline, formatFlightNumber } from '../flights/flightNumber';
 import { getFlightMinutes } from '../flights/legTimes';
 import { getTerminalName } from '../flights/terminals';
 import type { FlightEntry } from '../itinerary/entries';
-import { removeEmptyLines } from './documentModel';
 
 /** "Thu 10 Jun 10:00", or "Thu 10 Jun" when no time is known. */
 export function formatDateTime(dateWithOptionalTime: string): string {
@@ -31,7 +30,7 @@ export function formatFlightTitle({ title, flight }: FlightEntry): string {
 
 export function listFlightDetails(leg: Leg): string[] {
   const minutes = getFlightMinutes(leg) ?? 0;
-  return removeEmptyLines([
+  return removeEmptyParts([
     `Leaves ${formatAirport(leg.fromAirport, leg.depTerminal)}, ${formatDateTime(leg.depLocal)}`,
     `Lands at ${formatAirport(leg.toAirport, leg.arrTerminal)}, ${formatDateTime(leg.arrLocal)}`,
     joinDetails([findFlightAirline(leg.flightNo)?.name, minutes > 0 && formatDuration(minutes)]),
@@ -40,7 +39,7 @@ export function listFlightDetails(leg: Leg): string[] {
 }
 
 export function listBookingDetails({ address, phone, confirmation, notes }: Booking): string[] {
-  return removeEmptyLines([
+  return removeEmptyParts([
     address,
     phone && `Phone: ${phone}`,
     confirmation && `Confirmation: ${confirmation}`,

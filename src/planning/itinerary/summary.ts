@@ -1,5 +1,5 @@
 import type { SectionSummary } from '../../model/section';
-import { formatCount } from '../../model/text';
+import { formatCount, joinPhrases } from '../../model/text';
 import type { Trip } from '../../model/trip';
 
 export function summarizeItinerary({ legs, bookings }: Trip): SectionSummary {
@@ -17,7 +17,7 @@ export function summarizeItinerary({ legs, bookings }: Trip): SectionSummary {
   ];
   return {
     figure: String(totalCount),
-    caption: counts.filter(Boolean).join(', '),
+    caption: joinPhrases(counts),
     status: 'neutral',
     badge: 'Saved offline',
   };

@@ -1,27 +1,27 @@
 import { removeDuplicates } from '../../../model/collections';
 import type { Contact } from '../../../model/emergency';
 import { NOT_IN_DATA_MESSAGE } from '../../../model/finding';
-import { capitalizeFirst, formatList, joinDetails } from '../../../model/text';
+import { capitalizeFirst, formatList, joinDetails, removeEmptyParts } from '../../../model/text';
 import { getCountryName, getCountryNameInSentence } from '../../../reference/places/countries';
 import type { Embassy } from '../../emergency/embassies';
 import { buildEmergencyPlan, type CountryEmergencyPlan } from '../../emergency/emergencyPlan';
 import type { EmergencyCall } from '../../emergency/localNumbers';
 import { listEmergencyLocations } from '../../emergency/locations';
 import { buildPlaybooks } from '../../emergency/playbooks';
-import { removeEmptyLines, type DocumentGroup, type DocumentRow } from '../documentModel';
+import { type DocumentGroup, type DocumentRow } from '../documentModel';
 import type { RedactedPlan } from '../redactPlan';
 
 function toCallRow({ label, phone, condition, isDisputed }: EmergencyCall): DocumentRow {
   return {
     label: phone,
     title: label,
-    details: removeEmptyLines([condition]),
+    details: removeEmptyParts([condition]),
     status: isDisputed ? 'verify' : undefined,
   };
 }
 
 function toContactRow(label: string, { name, phone }: Contact, note?: string): DocumentRow {
-  return { label, title: name, details: removeEmptyLines([phone, note]) };
+  return { label, title: name, details: removeEmptyParts([phone, note]) };
 }
 
 export function toEmbassyRow(embassy: Embassy): DocumentRow {
@@ -29,7 +29,7 @@ export function toEmbassyRow(embassy: Embassy): DocumentRow {
   return {
     label: 'Embassy',
     title: name,
-    details: removeEmptyLines([
+    details: removeEmptyParts([
       joinDetails([phone, afterHoursPhone && `Out of hours: ${afterHoursPhone}`]),
       address,
       website,
@@ -70,7 +70,7 @@ export function listMinistryRows({ trip, context }: RedactedPlan): DocumentRow[]
   return ministries.map(({ country, phone, phoneNote, directoryUrl }) => ({
     label: 'Foreign ministry',
     title: getCountryName(country),
-    details: removeEmptyLines([joinDetails([phone, phoneNote]), directoryUrl]),
+    details: removeEmptyParts([joinDetails([phone, phoneNote]), directoryUrl]),
   }));
 }
 

@@ -1,16 +1,12 @@
 import { formatWeekdayDate } from '../../../model/dateFormat';
 import { DIRECTION_LABELS, DIRECTIONS } from '../../../model/leadTimes';
+import { removeEmptyParts } from '../../../model/text';
 import { listDepartureFindings } from '../../departureDay/findings';
 import { buildDepartureSchedule } from '../../departureDay/schedule';
 import { listItineraryDays } from '../../itinerary/days';
 import { ENTRY_KIND_LABELS, type ItineraryEntry } from '../../itinerary/entries';
 import { describeBookingTimes } from '../../itinerary/entryText';
-import {
-  removeEmptyLines,
-  toFindingRow,
-  type DocumentGroup,
-  type DocumentRow,
-} from '../documentModel';
+import { toFindingRow, type DocumentGroup, type DocumentRow } from '../documentModel';
 import { formatFlightTitle, listBookingDetails, listFlightDetails } from '../entryDetails';
 import type { RedactedPlan } from '../redactPlan';
 
@@ -22,7 +18,7 @@ function toEntryRow(entry: ItineraryEntry): DocumentRow {
   return {
     label,
     title: entry.title,
-    details: removeEmptyLines([describeBookingTimes(entry), ...details]),
+    details: removeEmptyParts([describeBookingTimes(entry), ...details]),
   };
 }
 

@@ -1,7 +1,7 @@
 import { groupBy } from '../../../model/collections';
 import { formatWeekdayDate } from '../../../model/dateFormat';
 import { BAG_LABELS } from '../../../model/packing';
-import { formatList } from '../../../model/text';
+import { formatList, removeEmptyParts } from '../../../model/text';
 import { formatBagWeight, type Units } from '../../../model/units';
 import { getCountryName } from '../../../reference/places/countries';
 import { listMoneyFacts } from '../../money/facts';
@@ -10,7 +10,7 @@ import { formatQuantity, type PackingEntry } from '../../packing/packingList';
 import { getPackingPlan } from '../../packing/packingPlan';
 import { PLUG_ADVICE, VOLTAGE_ADVICE, type PowerCheck } from '../../packing/power';
 import { MILESTONE_LABELS } from '../../timeline/milestones';
-import { removeEmptyLines, type DocumentGroup, type DocumentRow } from '../documentModel';
+import { type DocumentGroup, type DocumentRow } from '../documentModel';
 import type { RedactedPlan } from '../redactPlan';
 
 export function listTaskGroups({ tasks }: RedactedPlan): DocumentGroup[] {
@@ -20,7 +20,7 @@ export function listTaskGroups({ tasks }: RedactedPlan): DocumentGroup[] {
       isChecked: done,
       label: `${formatWeekdayDate(date)}${isLate ? ' (late)' : ''}`,
       title,
-      details: removeEmptyLines([reason]),
+      details: removeEmptyParts([reason]),
     })),
   }));
 }

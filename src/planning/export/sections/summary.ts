@@ -1,9 +1,10 @@
 import type { Booking } from '../../../model/booking';
 import { formatDateRange, formatWeekdayDate } from '../../../model/dateFormat';
 import { getDatePart } from '../../../model/dates';
+import { removeEmptyParts } from '../../../model/text';
 import { buildEmergencyPlan } from '../../emergency/emergencyPlan';
 import { listItineraryEntries, type FlightEntry } from '../../itinerary/entries';
-import { removeEmptyLines, type DocumentGroup, type DocumentRow } from '../documentModel';
+import { type DocumentGroup, type DocumentRow } from '../documentModel';
 import { formatDateTime, formatFlightTitle } from '../entryDetails';
 import type { RedactedPlan } from '../redactPlan';
 import { listContactRows, listMinistryRows, toEmbassyRow } from './emergency';
@@ -23,7 +24,7 @@ function toLodgingRow({ title, start, end = start, address, phone }: Booking): D
   return {
     label: formatDateRange(getDatePart(start), getDatePart(end)),
     title,
-    details: removeEmptyLines([address?.replace(/,?\s*\n\s*/g, ', '), phone]),
+    details: removeEmptyParts([address?.replace(/,?\s*\n\s*/g, ', '), phone]),
   };
 }
 
