@@ -12,6 +12,8 @@ const MAX_ANSWER_LENGTH = 4000;
 const MAX_SOURCE_COUNT = 5;
 /** Models write "[fact-2]" or "(fact-1, fact-3)" into the text although told not to. */
 const INLINE_FACT_IDS = / ?[[(]fact-\d+(, ?fact-\d+)*[\])]/g;
+/** An id inside a sentence, as in "according to fact-1 and fact-2". */
+const BARE_FACT_IDS = /\bfact-\d+((,| and) fact-\d+)*/gi;
 
 const modelOutputSchema = object({
   answer: textField.max(MAX_ANSWER_LENGTH),
@@ -25,7 +27,10 @@ export function buildAskReply(
   facts: readonly AskFact[],
 ): AskReply {
   const output = parseJson(content, modelOutputSchema);
-  const answer = output?.answer.replace(INLINE_FACT_IDS, '').trim();
+  const answer = output?.answer
+    .replace(INLINE_FACT_IDS, '')
+    .replace(BARE_FACT_IDS, 'Runup’s data')
+    .trim();
   if (!output || !answer)
     throw new ApiError('upstreamFailed', 'The completion does not match the output schema');
   if (hasOverconfidentClaim(answer))

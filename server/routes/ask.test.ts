@@ -67,6 +67,12 @@ describe('reply', () => {
     expect(answer).toBe('You need an ESTA. Apply early.');
   });
 
+  test('replaces a fact id that is part of a sentence', async () => {
+    const { answer } = await getReply('According to fact-1 and fact-2, you need an ESTA.');
+
+    expect(answer).toBe('According to Runup’s data, you need an ESTA.');
+  });
+
   test.each(['Your connection is safe.', 'Entry is guaranteed.'])('withholds "%s"', (answer) =>
     expect(getReply(answer)).rejects.toMatchObject({ code: 'answerWithheld' }),
   );
