@@ -1,3 +1,4 @@
+import { removeDuplicates } from '../../../src/model/collections';
 import {
   CONTROLLED_MEDICINES_CITATION,
   type CountryMedicationRules,
@@ -5,7 +6,7 @@ import {
   type RuleEffect,
 } from '../../../src/reference/health/medicationRules';
 import { readCsv, readJson, writeDataset } from '../files';
-import { ADVICE_SOURCES, toAdvicePage } from '../advice';
+import { ADVICE_SOURCES, getChapterText, toAdvicePage, type Advice } from '../advice';
 
 type RuleColumn =
   | 'country'
@@ -16,6 +17,7 @@ type RuleColumn =
   | 'exemptsAirside'
   | 'keyword'
   | 'text';
+type RuleRow = Record<RuleColumn, string>;
 
 interface Excerpt {
   text: string;
@@ -28,8 +30,15 @@ interface MedicationSource {
   countries: Record<string, { authority?: { url: string }; excerpts: Excerpt[] }>;
 }
 
+/** medication.json holds only selected paragraphs, so the whole health chapter is searched too. */
+function readHealthExcerpts(sourceDirectory: string, { publisher, country }: RuleRow): Excerpt[] {
+  const readAt = `advice/${publisher}/${country}.json`;
+  const { health, copyDate } = readJson<Advice>(sourceDirectory, `entry/${readAt}`);
+  return health ? [{ text: getChapterText(health), url: health.url, readAt, copyDate }] : [];
+}
+
 /** Takes the link and date from the excerpt that holds `keyword`, so a withdrawn rule fails here. */
-function buildRule(row: Record<RuleColumn, string>, excerpts: Excerpt[]): MedicationRule {
+function buildRule(row: RuleRow, excerpts: Excerpt[]): MedicationRule {
   const excerpt = excerpts.find(
     ({ readAt, text }) =>
       readAt.startsWith(`advice/${row.publisher}/`) && text.includes(row.keyword),
@@ -50,13 +59,20 @@ function buildRule(row: Record<RuleColumn, string>, excerpts: Excerpt[]): Medica
 export function importMedicationRules(sourceDirectory: string): void {
   const { countries } = readJson<MedicationSource>(sourceDirectory, 'entry/medication.json');
   const rows = readCsv<RuleColumn>(__dirname, 'medicationRules.csv');
-  const records = Object.entries(countries).map(
-    ([country, { authority, excerpts }]): CountryMedicationRules => ({
+  const countryCodes = removeDuplicates([
+    ...Object.keys(countries),
+    ...rows.map(({ country }) => country),
+  ]).sort();
+  const records = countryCodes.map((country): CountryMedicationRules => {
+    const { authority, excerpts = [] } = countries[country] ?? {};
+    return {
       country,
       authorityUrl: authority?.url,
-      rules: rows.filter((row) => row.country === country).map((row) => buildRule(row, excerpts)),
-    }),
-  );
+      rules: rows
+        .filter((row) => row.country === country)
+        .map((row) => buildRule(row, [...excerpts, ...readHealthExcerpts(sourceDirectory, row)])),
+    };
+  });
   const { sourceName, sourceUrl } = CONTROLLED_MEDICINES_CITATION;
   writeDataset('health/medicationRules.json', {
     title: 'Rules on medicines (model-labelled from government advice)',

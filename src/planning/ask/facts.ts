@@ -101,9 +101,21 @@ function listSummaryConnectionFindings(
 }
 
 /** A pass such as "no yellow fever certificate needed" depends on where the trip starts. */
-function listSummaryHealthFindings(trip: Trip, context: PlanContext): Finding[] {
+function listSummaryHealthFindings(
+  trip: Trip,
+  context: PlanContext,
+  nationalities: string[],
+): Finding[] {
   const isOriginKnown = trip.originAirport !== '';
-  return listHealthFindings(trip, context).filter(
+  // Health notes read only the nationality, to tell a visitor from a resident.
+  const passports = nationalities.map((nationality) => ({
+    id: nationality,
+    nationality,
+    issueDate: '',
+    expiryDate: '',
+    isPrimary: false,
+  }));
+  return listHealthFindings({ ...trip, passports }, context).filter(
     ({ status }) => isOriginKnown || status !== 'pass',
   );
 }
@@ -122,7 +134,7 @@ export function listFacts(summary: TripSummary, today: IsoDate): AskFact[] {
     listRuleFindings(trip, summary.nationalities, context),
     isDomesticTrip(trip) ? [checkDomesticTrip(trip)] : [],
     listSummaryConnectionFindings(trip, context, summary.nationalities),
-    listSummaryHealthFindings(trip, context),
+    listSummaryHealthFindings(trip, context, summary.nationalities),
     listOfficialPageFindings(trip),
   ];
   const contents = findingsBySubject

@@ -1,7 +1,7 @@
 import type { IsoDate } from '../../model/dates';
 import { NOT_IN_DATA_MESSAGE, type Finding } from '../../model/finding';
 import { formatList } from '../../model/text';
-import { citeAdvicePage } from '../../reference/advicePage';
+import { citeAdvicePage, type AdvicePage } from '../../reference/advicePage';
 import { listHealthTopicRecords, type HealthTopic } from '../../reference/health/healthTopics';
 import { getCountryNameInSentence } from '../../reference/places/countries';
 import { createRuleFinding } from '../ruleFinding';
@@ -86,6 +86,8 @@ const MOSQUITO_DISEASE_NAMES: TopicTable<string> = {
   chikungunya: 'chikungunya',
 };
 
+const REGIONAL_TOPICS: HealthTopic[] = ['malariaAreas', 'yellowFever', 'altitude'];
+
 const ROUTINE_NOTE: Note = {
   id: 'routine',
   status: 'info',
@@ -123,37 +125,68 @@ function listNotes(topics: HealthTopic[]): Note[] {
   return notes;
 }
 
+function createNoteFinding(
+  countryCode: string,
+  note: Note,
+  page: AdvicePage,
+  today: IsoDate,
+): Finding {
+  const id = `health:note:${countryCode}:${note.id}`;
+  const title = `${note.title} ${getCountryNameInSentence(countryCode)}`;
+  return createRuleFinding({ ...note, id, title }, citeAdvicePage(page), today);
+}
+
+function listTopicFindings(
+  countryCode: string,
+  isRelevant: (topic: HealthTopic) => boolean,
+  today: IsoDate,
+): Finding[] {
+  return listHealthTopicRecords(countryCode).flatMap(([, topics, page]) =>
+    listNotes(topics.filter(isRelevant)).map((note) =>
+      createNoteFinding(countryCode, note, page, today),
+    ),
+  );
+}
+
 export function listDestinationNotes(
   countryCode: string,
   isLongStay: boolean,
   today: IsoDate,
 ): Finding[] {
-  const country = getCountryNameInSentence(countryCode);
-  const records = listHealthTopicRecords(countryCode);
-  const firstPage = records[0]?.[2];
-  if (!firstPage) {
-    return [
-      {
-        id: `health:note:${countryCode}`,
-        status: 'verify',
-        origin: 'missing',
-        title: `Health advice for ${country}`,
-        reason: NOT_IN_DATA_MESSAGE,
-      },
-    ];
-  }
-  const notes = records.flatMap(([, topics, page]) =>
-    listNotes(topics.filter((topic) => isLongStay || topic !== 'polioExitProof')).map((note) => ({
-      ...note,
-      page,
-    })),
+  const findings = listTopicFindings(
+    countryCode,
+    (topic) => isLongStay || topic !== 'polioExitProof',
+    today,
   );
-  return (notes.length > 0 ? notes : [{ ...ROUTINE_NOTE, page: firstPage }]).map(
-    ({ id, status, title, reason, page }) =>
-      createRuleFinding(
-        { id: `health:note:${countryCode}:${id}`, status, title: `${title} ${country}`, reason },
-        citeAdvicePage(page),
-        today,
-      ),
+  if (findings.length > 0) return findings;
+  const [firstPage] = listHealthTopicRecords(countryCode).map(([, , page]) => page);
+  if (firstPage) return [createNoteFinding(countryCode, ROUTINE_NOTE, firstPage, today)];
+  return [
+    {
+      id: `health:note:${countryCode}`,
+      status: 'verify',
+      origin: 'missing',
+      title: `Health advice for ${getCountryNameInSentence(countryCode)}`,
+      reason: NOT_IN_DATA_MESSAGE,
+    },
+  ];
+}
+
+/** The advice is written for visitors, so a resident gets only the risks that vary by region. */
+export function listHomeCountryNotes(countryCode: string, today: IsoDate): Finding[] {
+  const findings = listTopicFindings(
+    countryCode,
+    (topic) => REGIONAL_TOPICS.includes(topic),
+    today,
   );
+  if (findings.length > 0) return findings;
+  return [
+    {
+      id: `health:note:${countryCode}`,
+      status: 'info',
+      origin: 'entered',
+      title: `No notes for ${getCountryNameInSentence(countryCode)}`,
+      reason: 'It is your home country, so we leave out the advice for visitors from abroad.',
+    },
+  ];
 }

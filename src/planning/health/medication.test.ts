@@ -111,6 +111,17 @@ describe('listMedicationFindings', () => {
     );
   });
 
+  it('does not report an outright ban where the source offers a certificate', () => {
+    expect(checkMedicine('co-codamol', 'HND')[0]).toMatchObject({
+      status: 'warn',
+      title: 'co-codamol: banned without a permit in Japan',
+    });
+  });
+
+  it('gives a rule that only the full advice page states', () => {
+    expect(checkMedicine('Ritalin', 'WAW')[0]?.title).toBe('Ritalin: may need a permit for Poland');
+  });
+
   it('covers a layover country', () => {
     const trip = buildConnectingTrip(['LHR', 'DXB', 'BKK'], {
       medications: [buildMedication('co-codamol')],
@@ -140,13 +151,20 @@ describe('listMedicationFindings', () => {
   });
 
   it.each([
-    ['2027-07-06', 'info'],
-    ['2027-07-07', 'warn'],
-  ])('compares the supply for a return on %s with Japan’s 30-day limit', (returnDate, status) => {
-    const findings = checkMedicine('Metformin', 'HND', { returnDate });
-    expect(findings.find(({ title }) => title === 'Taking medicines into Japan')?.status).toBe(
-      status,
-    );
+    ['2027-07-06', 'info', 'Taking medicines into Japan'],
+    ['2027-07-07', 'warn', 'Your supply of medicines is over the limit for Japan'],
+  ])(
+    'compares the supply for a return on %s with Japan’s 30-day limit',
+    (returnDate, status, title) => {
+      const findings = checkMedicine('Metformin', 'HND', { returnDate });
+      expect(findings).toContainEqual(expect.objectContaining({ status, title }));
+    },
+  );
+
+  it('warns of a controlled supply beyond the usual limit where the country has no rule', () => {
+    expect(checkMedicine('Ritalin', 'LIS', { returnDate: '2027-12-06' })).toMatchObject([
+      { status: 'warn', reason: expect.stringContaining('183 days’ supply') },
+    ]);
   });
 
   it('marks a rule whose source is more than a year old', () => {

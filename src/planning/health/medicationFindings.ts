@@ -11,6 +11,7 @@ import {
   type RuleEffect,
 } from '../../reference/health/medicationRules';
 import { formatCountryList, getCountryNameInSentence } from '../../reference/places/countries';
+import { createRuleFinding } from '../ruleFinding';
 import { countSupplyDays } from './medicationQuantity';
 import {
   appliesToAllMedicines,
@@ -20,13 +21,16 @@ import {
   type CountryRestrictions,
   type RuleMatch,
 } from './medicationRestrictions';
-import { createRuleFinding } from '../ruleFinding';
 
 const EFFECT_PHRASES: Record<RuleEffect, string> = {
   banned: 'listed as banned in',
+  bannedWithoutPermit: 'banned without a permit in',
   permit: 'may need a permit for',
   conditions: 'restricted in',
 };
+
+/** The upper end of the limits that the general warning reports. */
+const USUAL_MAX_SUPPLY_DAYS = 90;
 
 const REGULATIONS_LINK: Link = { label: 'Rules by country', url: COUNTRY_REGULATIONS_URL };
 
@@ -48,16 +52,35 @@ function getAuthorityLink({ authorityUrl }: CountryRestrictions): Link | undefin
   return authorityUrl ? { label: 'The country’s own rules', url: authorityUrl } : undefined;
 }
 
+function countLongestSupplyDays(trip: Trip, medications: readonly Medication[]): number {
+  return Math.max(...medications.map((medication) => countSupplyDays(trip, medication) ?? 0));
+}
+
+function formatRuleTitle(
+  { rule, medications }: RuleMatch,
+  country: string,
+  exceedsLimit: boolean,
+): string {
+  const phrase = `${EFFECT_PHRASES[rule.effect]} ${country}`;
+  if (!appliesToAllMedicines(rule)) return `${formatMedicationNames(medications)}: ${phrase}`;
+  if (exceedsLimit) return `Your supply of medicines is over the limit for ${country}`;
+  return rule.effect === 'conditions'
+    ? `Taking medicines into ${country}`
+    : `Any medicine: ${phrase}`;
+}
+
 function createCountryRuleFinding(
   trip: Trip,
   restrictions: CountryRestrictions,
-  { rule, medications }: RuleMatch,
+  match: RuleMatch,
   today: IsoDate,
 ): Finding {
+  const { rule, medications } = match;
   const { countryCode, isLayover } = restrictions;
   const country = getCountryNameInSentence(countryCode);
   const isGeneral = appliesToAllMedicines(rule);
-  const supplyDays = Math.max(...medications.map((dosage) => countSupplyDays(trip, dosage) ?? 0));
+  const isBanned = rule.effect === 'banned' || rule.effect === 'bannedWithoutPermit';
+  const supplyDays = countLongestSupplyDays(trip, medications);
   const exceedsLimit = supplyDays > (rule.maxSupplyDays ?? Infinity);
 
   let status: Status = 'warn';
@@ -73,15 +96,13 @@ function createCountryRuleFinding(
     exceedsLimit && `You plan to carry ${supplyDays} days’ supply, which is over the limit.`,
     isLayover && layoverSentence,
     ...(isGeneral ? [] : medications.map(describeIngredients)),
-    status === 'fail' && 'Ask your doctor about an alternative before you stop taking anything.',
+    isBanned && 'Ask your doctor about an alternative before you stop taking anything.',
   ];
   return createRuleFinding(
     {
       id: `health:medication:${countryCode}:${rule.effect}:${rule.targets.join('-')}`,
       status,
-      title: isGeneral
-        ? `Taking medicines into ${country}`
-        : `${formatMedicationNames(medications)}: ${EFFECT_PHRASES[rule.effect]} ${country}`,
+      title: formatRuleTitle(match, country, exceedsLimit),
       reason: joinSentences(sentences),
       link: getAuthorityLink(restrictions),
     },
@@ -90,20 +111,27 @@ function createCountryRuleFinding(
   );
 }
 
-function listGeneralWarnings(restrictions: CountryRestrictions, today: IsoDate): Finding[] {
+function listGeneralWarnings(
+  trip: Trip,
+  restrictions: CountryRestrictions,
+  today: IsoDate,
+): Finding[] {
   const medications = restrictions.unmatchedMedications.filter(isControlledMedication);
   if (medications.length === 0) return [];
   const country = getCountryNameInSentence(restrictions.countryCode);
+  const supplyDays = countLongestSupplyDays(trip, medications);
+  const exceedsUsualLimit = supplyDays > USUAL_MAX_SUPPLY_DAYS;
   const sentences = [
-    `We hold no rule of ${country} on this, which does not mean that it is allowed.`,
+    `We hold no rule on this for ${country}, which does not mean that it is allowed.`,
     'Expect to need a prescription and to be limited to between 30 and 90 days’ supply, even where you only change planes.',
+    exceedsUsualLimit && `You plan to carry ${supplyDays} days’ supply.`,
     ...medications.map(describeIngredients),
   ];
   return [
     createRuleFinding(
       {
         id: `health:medication:${restrictions.countryCode}:general`,
-        status: 'verify',
+        status: exceedsUsualLimit ? 'warn' : 'verify',
         title: `${formatMedicationNames(medications)}: may be controlled in ${country}`,
         reason: joinSentences(sentences),
         link: getAuthorityLink(restrictions) ?? REGULATIONS_LINK,
@@ -123,7 +151,7 @@ export function listCountryMedicationFindings(
     ...restrictions.matches.map((match) =>
       createCountryRuleFinding(trip, restrictions, match, today),
     ),
-    ...listGeneralWarnings(restrictions, today),
+    ...listGeneralWarnings(trip, restrictions, today),
   ];
 }
 
@@ -147,8 +175,9 @@ export function findUnmatchedMedicationFinding(trip: Trip): Finding | undefined 
     task: {
       id: 'health:medication:unmatched',
       milestone: 'd30',
-      title: 'Check that you may take your medicines',
-      reason: `We hold no rule on ${names} for ${countries}, and everyday medicines are illegal in some countries.`,
+      title: 'Check that you may bring your medicines',
+      reason:
+        'Our data does not cover each of them on this route, and everyday medicines are illegal in some countries.',
       inputs: `${names} in ${countries}`,
       section: 'Health',
       url: COUNTRY_REGULATIONS_URL,

@@ -1,20 +1,26 @@
 import { findMostSevere } from '../../model/finding';
 import type { SectionSummary } from '../../model/section';
-import { formatCount } from '../../model/text';
+import { formatCount, joinDetails } from '../../model/text';
 import type { Trip } from '../../model/trip';
 import type { PlanContext } from '../context';
 import { isDomesticTrip } from '../route/stays';
 import { getTaskState } from '../timeline/taskState';
 import { countTickedItems, hasPolicy, listCoverageItems, listInsuranceFindings } from './coverage';
-import { listMedicationFindings } from './findings';
-import { listYellowFeverFindings } from './yellowFever';
+import { describeNextStep, listMedicationFindings } from './findings';
+import { CERTIFICATE_LEAD_TIME, listYellowFeverFindings } from './yellowFever';
 
 type SummaryStatus = Pick<SectionSummary, 'status' | 'badge' | 'alert'>;
 
 function getSummaryStatus(trip: Trip, context: PlanContext, untickedCount: number): SummaryStatus {
   const openFindings = [
-    ...listMedicationFindings(trip, context),
-    ...listYellowFeverFindings(trip, context),
+    ...listMedicationFindings(trip, context).map((finding) => ({
+      ...finding,
+      reason: describeNextStep(finding),
+    })),
+    ...listYellowFeverFindings(trip, context).map((finding) => ({
+      ...finding,
+      reason: CERTIFICATE_LEAD_TIME,
+    })),
   ].filter(({ status, task }) => status === 'fail' || (task && !getTaskState(trip, task).done));
   const alert = findMostSevere(openFindings);
   if (alert?.status === 'fail') return { status: 'fail', badge: 'Medicine banned', alert };
@@ -42,7 +48,7 @@ export function summarizeHealth(trip: Trip, context: PlanContext): SectionSummar
   ];
   return {
     figure: hasPolicy(trip) ? `${tickedCount}/${items.length}` : 'No policy',
-    caption: captions.filter(Boolean).join(' · ') || 'Cover, medicines and vaccines',
+    caption: joinDetails(captions) || 'Cover, medicines and vaccines',
     ...getSummaryStatus(trip, context, items.length - tickedCount),
   };
 }

@@ -5,10 +5,10 @@ import type { Trip } from '../../model/trip';
 import { listHealthTopicRecords, type HealthTopic } from '../../reference/health/healthTopics';
 import { formatCountryList } from '../../reference/places/countries';
 import { memoizePlan, type PlanContext } from '../context';
-import { getOriginCountry, isDomesticTrip, listStayCountries } from '../route/stays';
+import { isDomesticTrip, listStayCountries } from '../route/stays';
 import { formatTripDates } from '../route/tripDates';
 import { countTickedItems, hasPolicy, listCoverageItems, listInsuranceFindings } from './coverage';
-import { listMedicationFindings } from './findings';
+import { isResident, listMedicationFindings } from './findings';
 import { getMedicationQuantity } from './medicationQuantity';
 import { findYellowFeverTask } from './yellowFever';
 
@@ -23,16 +23,20 @@ const CLINIC_TOPICS: HealthTopic[] = [
   'measlesProof',
 ];
 
+/** A longer list of medicines would crowd the timeline. */
+const MAX_SUPPLY_LIST_LENGTH = 100;
+
 function findInsuranceTask(trip: Trip, context: PlanContext): TaskDraft | undefined {
   if (isDomesticTrip(trip)) return undefined;
   if (!hasPolicy(trip)) {
+    const [requirement] = listInsuranceFindings(trip, context);
     return {
       id: 'health:insurance',
       milestone: 'd60',
       title: 'Get travel insurance and save the policy',
-      reason:
-        listInsuranceFindings(trip, context)[0]?.reason ??
-        'Cancellation cover starts only when you buy it, and treatment abroad can be costly.',
+      reason: requirement
+        ? `${requirement.title}. Read what it must include before you buy.`
+        : 'Cancellation cover starts only when you buy it, and treatment abroad can be costly.',
       inputs: '',
       section: 'Health',
     };
@@ -49,10 +53,10 @@ function findInsuranceTask(trip: Trip, context: PlanContext): TaskDraft | undefi
   };
 }
 
-function findClinicTask(trip: Trip): TaskDraft | undefined {
+function findClinicTask(trip: Trip, { profile }: PlanContext): TaskDraft | undefined {
   const countryCodes = listStayCountries(trip).filter(
     (code) =>
-      code !== getOriginCountry(trip) &&
+      !isResident(trip, profile, code) &&
       listHealthTopicRecords(code).some(([, topics]) =>
         topics.some((topic) => CLINIC_TOPICS.includes(topic)),
       ),
@@ -77,11 +81,15 @@ function findSupplyTask(trip: Trip): TaskDraft | undefined {
       return `${quantity === undefined ? 'enough' : `${formatCount(quantity, 'dose')} of`} ${medication.name}`;
     }),
   );
+  const summary =
+    supplies.length > MAX_SUPPLY_LIST_LENGTH
+      ? `${formatCount(trip.medications.length, 'medicine')} for the whole trip`
+      : supplies;
   return {
     id: 'health:medication:supply',
     milestone: 'd14',
     title: 'Get your medicines and a copy of each prescription',
-    reason: `You need ${supplies}. A larger supply can take time to approve.`,
+    reason: `You need ${summary}. A larger supply can take time to approve.`,
     inputs: supplies,
     section: 'Health',
   };
@@ -91,7 +99,7 @@ function findSupplyTask(trip: Trip): TaskDraft | undefined {
 export const listHealthTasks = memoizePlan((trip, context): TaskDraft[] =>
   [
     findInsuranceTask(trip, context),
-    findClinicTask(trip),
+    findClinicTask(trip, context),
     findYellowFeverTask(trip),
     ...removeDuplicates(listMedicationFindings(trip, context).map(({ task }) => task)),
     findSupplyTask(trip),

@@ -13,8 +13,11 @@ import {
 import { formatCountryList, getCountryNameInSentence } from '../../reference/places/countries';
 import { memoizePlan } from '../context';
 import { getOriginCountry, isDomesticTrip, listStayCountries } from '../route/stays';
-import { listRouteStops, type RouteStop } from './routeStops';
 import { createRuleFinding } from '../ruleFinding';
+import { listRouteStops, type RouteStop } from './routeStops';
+
+export const CERTIFICATE_LEAD_TIME =
+  'A new certificate counts only from 10 days after the vaccination.';
 
 interface RuleOutcome {
   /** `warn`: a certificate is required. `verify`: it may be. `pass`: not on this route. */
@@ -116,13 +119,9 @@ function describeOutcome(trip: Trip, outcome: ArrivalOutcome): Pick<Finding, 'ti
   return { title: titles[status], reason: joinSentences(sentences) };
 }
 
-export function isYellowFeverCertificateNeeded(trip: Trip): boolean {
-  return evaluateRoute(trip).some(({ status }) => status === 'warn');
-}
-
 /** One task serves every border, because one certificate does. */
 export function findYellowFeverTask(trip: Trip): TaskDraft | undefined {
-  const isNeeded = isYellowFeverCertificateNeeded(trip);
+  const isNeeded = evaluateRoute(trip).some(({ status }) => status === 'warn');
   const outcomes = evaluateRoute(trip).filter(
     ({ status }) => status === (isNeeded ? 'warn' : 'verify'),
   );
@@ -134,7 +133,7 @@ export function findYellowFeverTask(trip: Trip): TaskDraft | undefined {
     title: isNeeded
       ? 'Get your yellow fever certificate'
       : 'Ask whether you need a yellow fever certificate',
-    reason: `On this route it ${isNeeded ? 'is' : 'may be'} needed for ${countries}. A new one counts only from 10 days after the vaccination.`,
+    reason: `On this route it ${isNeeded ? 'is' : 'may be'} needed for ${countries}. ${CERTIFICATE_LEAD_TIME}`,
     inputs: `${isNeeded ? 'a certificate' : 'a possible certificate'} for ${countries}`,
     section: 'Health',
   };

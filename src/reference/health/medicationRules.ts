@@ -3,8 +3,8 @@ import { createLazy } from '../../model/memoize';
 import type { Dataset } from '../dataset';
 import type { AdvicePage } from '../advicePage';
 
-/** Strictest first. `permit` is approval in advance; `conditions` are papers or limits. */
-export const RULE_EFFECTS = ['banned', 'permit', 'conditions'] as const;
+/** Strictest first. `permit` may need approval in advance; `conditions` are papers or limits. */
+export const RULE_EFFECTS = ['banned', 'bannedWithoutPermit', 'permit', 'conditions'] as const;
 export type RuleEffect = (typeof RULE_EFFECTS)[number];
 
 export const ALL_MEDICINES = 'all';
