@@ -74,7 +74,7 @@ it('shows allergies and the trip’s medicines on the card and in large type', a
   await pressControl('Save card');
   await pressControl('Show in large type');
   expect(screen.getAllByText('Penicillin')).toHaveLength(2);
-  expect(screen.getAllByText('Metformin, 1 dose a day')).toHaveLength(2);
+  expect(screen.getAllByText('Metformin, 1 dose a day (14 for this trip)')).toHaveLength(2);
 });
 
 it('keeps the call buttons and the medical card when the embassy table fails', async () => {

@@ -11,6 +11,7 @@ import {
   MISSION_SOURCES,
   type Mission,
 } from '../../reference/emergency/missions';
+import { getPassportCountry } from '../../reference/entry/territories';
 import {
   findCountry,
   getCountryName,
@@ -46,6 +47,12 @@ export interface Embassy {
 
 /** Model-labelled. */
 const HOSTS_WITH_CLOSURES = ['AF', 'KP', 'LY', 'SD', 'SY', 'YE'];
+
+/** Model-labelled: territories that issue their own passports but host no mission of the state. */
+const DEPENDENCIES_BY_STATE: Partial<Record<string, string[]>> = {
+  CN: ['HK', 'MO'],
+  GB: ['AI', 'BM', 'FK', 'GI', 'GS', 'IO', 'KY', 'MS', 'PN', 'SH', 'TC', 'VG'],
+};
 
 function describeMission(mission: Mission, { countryCode, airport }: EmergencyLocation): Embassy {
   const { sender, host, kind, city, coordinates, address, phone, afterHoursPhone, website } =
@@ -108,8 +115,10 @@ export function listEmbassies(nationality: string, location: EmergencyLocation):
     );
 }
 
+/** True in the state's territories too, because it keeps no embassy in them. */
 export function isOwnCountry(nationality: string, countryCode: string): boolean {
-  return nationality === countryCode || nationality === getEntryCountry(countryCode);
+  if (nationality === countryCode || nationality === getPassportCountry(countryCode)) return true;
+  return DEPENDENCIES_BY_STATE[nationality]?.includes(countryCode) ?? false;
 }
 
 /** The user's nationalities, main one first. With no passport entered, the home country stands in. */

@@ -1,6 +1,7 @@
 import { buildLeg, buildPassport, buildTrip } from '../../../dev/samples/builders';
 import {
   buildConnectingTrip,
+  buildMedication,
   CONTACT,
   HOTLINE_PHONE,
   POLICY,
@@ -218,6 +219,19 @@ describe('the plan and its tasks', () => {
     expect(tasks.map(({ id }) => id)).toEqual(['emergency:contact']);
   });
 
+  it.each([
+    ['FR', 'PPT', false],
+    ['NL', 'AUA', false],
+    ['GB', 'GIB', false],
+    ['DE', 'PPT', true],
+  ])(
+    'for a citizen of %s in the territory of %s, needsEmbassy is %s',
+    (nationality, destAirport, expected) => {
+      const trip = buildTrip({ destAirport, passports: [buildPassport({ nationality })] });
+      expect(buildEmergencyPlan(trip, context).countries[0]?.needsEmbassy).toBe(expected);
+    },
+  );
+
   it('builds the summary and the tasks without loading the embassy table', () => {
     jest.isolateModules(() => {
       const loadTable = jest.fn(() => ({ records: [] }));
@@ -228,5 +242,20 @@ describe('the plan and its tasks', () => {
       jest.requireActual('./emergencyPlan').buildEmergencyPlan(buildTrip(), context);
       expect(loadTable).toHaveBeenCalled();
     });
+  });
+});
+
+describe('medical card', () => {
+  it.each([
+    ['return', 'Metformin, 2 doses a day (28 for this trip)'],
+    ['oneWay', 'Metformin, 2 doses a day'],
+  ] as const)('on a %s trip reads "%s"', (type, expected) => {
+    const trip = buildTrip({
+      type,
+      medications: [buildMedication('Metformin', { dosesPerDay: 2 })],
+    });
+    expect(buildEmergencyPlan(trip, context).medicalCard).toEqual([
+      { label: 'Medicines', lines: [expected] },
+    ]);
   });
 });

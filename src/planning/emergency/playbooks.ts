@@ -2,7 +2,7 @@ import { removeDuplicates } from '../../model/collections';
 import { getDatePart, type IsoDate } from '../../model/dates';
 import type { Contact } from '../../model/emergency';
 import type { Leg } from '../../model/leg';
-import { formatList } from '../../model/text';
+import { formatList, joinDetails, joinPhrases } from '../../model/text';
 import type { Trip } from '../../model/trip';
 import { getCityName } from '../../reference/places/airports';
 import type { PlanContext } from '../context';
@@ -38,7 +38,7 @@ interface PlaybookInput extends PlanContext {
 
 function listLocalCalls({ country }: PlaybookInput, service: 'ambulance' | 'police'): PhoneEntry[] {
   return listServiceCalls(country, service).map(({ label, phone, condition, isDisputed }) => ({
-    name: [label, condition, isDisputed && 'Sources differ'].filter(Boolean).join(' · '),
+    name: joinDetails([label, condition, isDisputed && 'Sources differ']),
     phone,
   }));
 }
@@ -79,7 +79,7 @@ function describeLodging({ bookings }: Trip, today: IsoDate): string {
       type === 'lodging' && getDatePart(start) <= today && today <= getDatePart(end),
   );
   if (!lodging) return '';
-  return ` You are staying at ${[lodging.title, lodging.address].filter(Boolean).join(', ')}.`;
+  return ` You are staying at ${joinPhrases([lodging.title, lodging.address])}.`;
 }
 
 function describeLegs(legs: Leg[]): string {
@@ -91,7 +91,7 @@ function listMedicalSteps(input: PlaybookInput): PlaybookStep[] {
   const calls = listLocalCalls(input, 'ambulance');
   const firstAction =
     calls.length > 0
-      ? 'Call an ambulance and say where you are first.'
+      ? 'Call an ambulance. Start by saying where you are.'
       : 'We hold no ambulance number here. Ask anyone nearby to get you to a hospital.';
   return [
     { text: firstAction + describeLodging(trip, today), calls },
@@ -167,7 +167,7 @@ function listMissedFlightSteps(input: PlaybookInput): PlaybookStep[] {
     },
     { text: describeTickets(trip, legs) },
     {
-      text: `Have the rest of the ticket confirmed${trip.type === 'return' ? ', including the flight home' : ''}. Missing one flight can cancel the later ones.`,
+      text: 'Have every later flight on the same ticket confirmed, including any flight home. Missing one can cancel the rest.',
     },
     ...(trip.luggagePlan === 'carryOnOnly'
       ? []
