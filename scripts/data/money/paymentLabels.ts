@@ -7,14 +7,16 @@ export const COUNTRIES_BY_HABIT: Record<PaymentHabit, string[]> = {
     'AE AU BH BM BR CA CL IL KR KW KY NZ PR QA SA SG US ZA',
   ],
   mixed: [
-    'AD AT BG CY DE GR HR IT MD ME MK MT RO RS SK SM TR UA',
+    'AD AT BG CY DE GR HR IT MD ME MK MT PT RO RS SK SM TR UA',
     'AG AR AW BB BS BZ CO CR CW DO JM LC MX PA PE SX TT UY',
+    'BN BQ CK GD GF GP GU KN MQ NC RE TC VC VG VI',
     'AM AZ CN FJ GE HK ID IN JO JP KZ MN MO MV MY OM PF TH TW',
     'BW KE MU NA RW SC',
   ],
   cash: [
     'AL BA XK BO EC GT GY HN NI PY SR SV',
     'BD BT IQ KG KH LA LB LK MM NP PG PH PK TJ TO UZ VN VU WS',
+    'AO BF BI BJ CD CF CG DJ GA GN GQ GW KI KM LR ML MR NE SB SL ST TD TG TL',
     'CI CM CV DZ EG ET GH GM MA MG MW MZ NG SN TN TZ UG ZM ZW',
   ],
   cashOnly: ['AF CU IR KP RU SD SY YE'],
@@ -22,10 +24,7 @@ export const COUNTRIES_BY_HABIT: Record<PaymentHabit, string[]> = {
 
 /** Model-labelled. Each note lists the countries that it applies to. */
 export const PAYMENT_NOTES: [countryCodes: string, note: string][] = [
-  [
-    'CU DZ ET IN MA NP TN',
-    'Taking the local currency in or out is restricted, so get it there and change it back before you leave.',
-  ],
+  ['CU DZ ET IN MA NP TN', 'Taking its currency in or out is restricted, so exchange money there.'],
   ['AW BB BM BS BZ CR CW KH KY LB MV SX ZW', 'US dollars are widely accepted too.'],
   ['PA', 'The banknotes in use are US dollars, at one to one.'],
   ['CN', 'Most people pay with Alipay or WeChat Pay. Link your card to one before you go.'],

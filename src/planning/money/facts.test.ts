@@ -33,10 +33,8 @@ describe('listMoneyFacts', () => {
     expect(getFactsByLabel(trip, context).Cash).toMatch(/^200.00 GBP/);
   });
 
-  it('gives only the currency for a domestic trip', () => {
-    expect(getFactsByLabel(buildMoneyTrip({}, { destAirport: 'EDI' }))).toEqual({
-      Currency: 'British Pound (GBP)',
-    });
+  it('is empty for a domestic trip', () => {
+    expect(getFactsByLabel(buildMoneyTrip({}, { destAirport: 'EDI' }))).toEqual({});
   });
 
   it('says when the data lacks a country', () => {

@@ -3,7 +3,7 @@ import { formatCurrencyName } from '../../reference/money/currencies';
 import { getCountryNameInSentence } from '../../reference/places/countries';
 import { memoizePlan } from '../context';
 import { describeCashPlan } from './cashPlan';
-import { listForeignCountries, listLocalCurrencies } from './currencies';
+import { listForeignCountries, listForeignCurrencies, listLocalCurrencies } from './currencies';
 import { describePayment, getTippingLabel, listTippingDetails } from './customs';
 import { describeRateSource, formatRate } from './rateFormat';
 import { findActiveRate, getHomeCurrency } from './rates';
@@ -49,10 +49,14 @@ export const listMoneyFacts = memoizePlan((trip, context): MoneyFact[] => {
   const homeCurrency = getHomeCurrency(trip, profile);
   const cashPlan = describeCashPlan(trip, profile);
   const simPlan = planSim(trip, context);
+  const foreignCountries = listForeignCountries(trip, profile);
+  // That the home currency is in use is worth saying only abroad.
+  const currencies =
+    foreignCountries.length > 0 ? listLocalCurrencies(trip) : listForeignCurrencies(trip, profile);
   return [
-    ...listLocalCurrencies(trip).flatMap((code) => listCurrencyFacts(trip, homeCurrency, code)),
+    ...currencies.flatMap((code) => listCurrencyFacts(trip, homeCurrency, code)),
     ...(cashPlan ? [{ label: 'Cash', value: `${cashPlan.total}. ${cashPlan.perDay}.` }] : []),
-    ...listForeignCountries(trip, profile).flatMap(listCustomFacts),
+    ...foreignCountries.flatMap(listCustomFacts),
     ...(simPlan ? [{ label: 'Mobile data', value: describeSimChoice(trip, simPlan) }] : []),
   ];
 });

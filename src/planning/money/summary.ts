@@ -1,4 +1,5 @@
 import type { SectionSummary } from '../../model/section';
+import { formatList } from '../../model/text';
 import type { Trip } from '../../model/trip';
 import { findCurrency } from '../../reference/money/currencies';
 import type { PlanContext } from '../context';
@@ -7,14 +8,20 @@ import { listForeignCurrencies } from './currencies';
 import { getHomeCurrency } from './rates';
 import { listMoneyTasks } from './tasks';
 
+function describeCurrencies(
+  trip: Trip,
+  { profile }: PlanContext,
+): Pick<SectionSummary, 'figure' | 'caption'> {
+  const currencies = listForeignCurrencies(trip, profile);
+  const [currency] = currencies;
+  if (!currency) return { figure: getHomeCurrency(trip, profile), caption: 'Nothing to exchange' };
+  if (currencies.length === 1)
+    return { figure: currency, caption: findCurrency(currency)?.name ?? '' };
+  return { figure: String(currencies.length), caption: `Currencies: ${formatList(currencies)}` };
+}
+
 export function summarizeMoney(trip: Trip, context: PlanContext): SectionSummary {
-  const [currency, ...otherCurrencies] = listForeignCurrencies(trip, context.profile);
-  const content = currency
-    ? {
-        figure: otherCurrencies.length > 0 ? `${currency} +${otherCurrencies.length}` : currency,
-        caption: findCurrency(currency)?.name ?? '',
-      }
-    : { figure: getHomeCurrency(trip, context.profile), caption: 'Nothing to exchange' };
+  const content = describeCurrencies(trip, context);
   const tasks = listMoneyTasks(trip, context);
   const openCount = tasks.filter((task) => !getTaskState(trip, task).done).length;
   if (tasks.length === 0) return { ...content, status: 'neutral', badge: 'Nothing to do' };

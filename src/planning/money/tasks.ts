@@ -53,7 +53,7 @@ function listCashTasks(trip: Trip, profile: Profile): TaskDraft[] {
     createTask('cash', {
       milestone: 'd3',
       title: `Sort out cash for ${country ? getCountryNameInSentence(country) : 'the trip'}`,
-      reason: cashPlan ? `Your plan is ${cashPlan.total}. ${advice}` : advice,
+      reason: cashPlan ? `Your plan is ${cashPlan.total}.` : advice,
       inputs: formatForeignCountries(trip, profile),
     }),
   ];
