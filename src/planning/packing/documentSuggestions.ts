@@ -50,18 +50,17 @@ function listPermit(permit: Permit | undefined): DocumentDraft[] {
   ];
 }
 
-function listBorderDocuments({
-  border,
-  selected,
-  arrivalCards,
-  proofs,
-}: BorderPlan): DocumentDraft[] {
+/** An arrival card is an online form, so it is a task and not an item. */
+function listBorderDocuments({ border, selected, proofs }: BorderPlan): DocumentDraft[] {
   const { crossing, entry } = selected;
   const documents = listPermit(crossing.permit);
   if (entry.isApplicationNeeded) {
+    const permission = capitalizeCommonNoun(getPermissionName(crossing));
     documents.push({
       id: `entry:${border.area}`,
-      name: `${capitalizeCommonNoun(getPermissionName(crossing))} for ${border.nameInSentence}`,
+      name: permission.includes(border.nameInSentence)
+        ? permission
+        : `${permission} for ${border.nameInSentence}`,
       reason: `${entry.finding.title}.`,
       note: 'If it is electronic, take the confirmation.',
     });
@@ -72,11 +71,6 @@ function listBorderDocuments({
       reason: `${entry.finding.title}.`,
       note: 'Some borders ask for cash and a passport photo.',
     });
-  }
-  const arrivalCard = arrivalCards.find(({ task }) => task);
-  if (arrivalCard) {
-    const name = `Arrival card for ${border.nameInSentence}`;
-    documents.push({ id: `arrival-card:${border.area}`, name, reason: arrivalCard.reason });
   }
   if (border.isOpenEnded && proofs.length > 0) {
     const reason = 'Airlines can refuse to board a visitor who has no ticket out.';

@@ -190,7 +190,7 @@ describe('documents', () => {
   test.each<[string, Partial<Trip>]>([
     ['ESTA for the United States', { destAirport: 'JFK' }],
     ['eVisitor for Australia', { destAirport: 'SYD' }],
-    ['Arrival card for Thailand', { destAirport: 'BKK' }],
+    ['Kenya eTA', { destAirport: 'NBO' }],
     ['Proof of onward travel', { destAirport: 'BKK', type: 'oneWay' }],
     ['Passport', { originAirport: 'JFK', destAirport: 'LAX' }],
     [
@@ -205,6 +205,10 @@ describe('documents', () => {
     ],
   ])('"%s" is listed when the trip needs it', (expectedName, overrides) => {
     expect(listItemNames(buildTrip(overrides))).toContain(expectedName);
+  });
+
+  test('an online arrival card is not an item', () => {
+    expect(listItemNames(buildTrip({ destAirport: 'BKK' })).join()).not.toMatch(/arrival card/i);
   });
 
   test('a yellow fever certificate is listed only where a border asks for it', () => {
@@ -245,4 +249,19 @@ describe('a tick', () => {
     );
     expect(replaced.map(({ name }) => name)).toEqual(['Phone']);
   });
+});
+
+test('a tropical stay with no climate station still gets insect repellent', () => {
+  expect(listItemNames(buildTrip({ destAirport: 'DPS' }))).toContain('Insect repellent');
+});
+
+test('a business day trip packs no second outfit', () => {
+  const trip = buildTrip({
+    destAirport: 'AMS',
+    returnDate: '2027-06-10',
+    activities: ['business'],
+  });
+  expect(listItemNames(trip).filter((name) => /suit|smart shoes|laptop$/i.test(name))).toEqual([
+    'Laptop',
+  ]);
 });

@@ -4,10 +4,11 @@ import { getDistanceKm } from '../../model/geo';
 import type { Profile } from '../../model/profile';
 import { formatCount } from '../../model/text';
 import type { Trip } from '../../model/trip';
+import { listHealthTopicRecords, type HealthTopic } from '../../reference/health/healthTopics';
 import { findAirport } from '../../reference/places/airports';
 import { findCountry } from '../../reference/places/countries';
 import { getHomeCurrency } from '../money/rates';
-import { isDomesticTrip, listStayCountries } from '../route/stays';
+import { isDomesticTrip, listStayCountries, listStays } from '../route/stays';
 import { resolveLeg } from '../route/timedLegs';
 import { countTripDays, isTripLengthAssumed } from '../route/tripDates';
 import { CONDITION_LABELS, type ExpectedConditions } from '../weather/conditions';
@@ -17,6 +18,8 @@ const LONG_FLIGHT_MINUTES = 6 * MINUTES_PER_HOUR;
 /** About six hours in the air. */
 const LONG_FLIGHT_KM = 4500;
 export const SEVERAL_DAYS = 5;
+const MOSQUITO_TOPICS: HealthTopic[] = ['malaria', 'malariaAreas', 'dengue', 'zika'];
+const TROPIC_LATITUDE = 23.5;
 
 /** The facts that catalogue conditions may name, besides activities and weather conditions. */
 export const TRIP_FACT_NAMES = [
@@ -34,6 +37,7 @@ export const TRIP_FACT_NAMES = [
   'companions',
   'assistance',
   'medication',
+  'mosquitoes',
 ] as const;
 
 /** The facts that hold for a trip, each with the sentence that explains an item to the user. */
@@ -48,6 +52,14 @@ function hasLongFlight(trip: Trip): boolean {
     .some(
       ({ departure, arrival }) => countMinutesBetween(departure, arrival) >= LONG_FLIGHT_MINUTES,
     );
+}
+
+/** The advice covers whole countries. Outside the tropics the risk is seasonal, so weather decides. */
+function hasMosquitoRisk(trip: Trip): boolean {
+  return listStays(trip)
+    .filter(({ airport }) => Math.abs(airport.lat) <= TROPIC_LATITUDE)
+    .flatMap(({ airport }) => listHealthTopicRecords(airport.countryCode))
+    .some(([, topics]) => topics.some((topic) => MOSQUITO_TOPICS.includes(topic)));
 }
 
 export function hasCheckedBag(trip: Trip): boolean {
@@ -80,6 +92,7 @@ export function collectTripFacts(
     companions: hasCompanions && 'You are travelling with others.',
     assistance: needsAssistance && 'You need assistance at the airport.',
     medication: trip.medications.length > 0 && 'You are taking medicine with you.',
+    mosquitoes: hasMosquitoRisk(trip) && 'Mosquitoes can carry disease in parts of the country.',
   };
 
   const facts: TripFacts = new Map();
