@@ -1,5 +1,6 @@
 import { groupBy } from '../../model/collections';
 import { findMostSevere, type Finding } from '../../model/finding';
+import { createInputCache } from '../../model/inputCache';
 import { joinSentences } from '../../model/text';
 import type { Trip } from '../../model/trip';
 import { memoizePlan, type PlanContext } from '../context';
@@ -90,18 +91,9 @@ function listPlanInputs(trip: Trip, { today, savedTrips }: PlanContext): unknown
   return [today, ...fields, ...savedTrips.filter(({ id }) => id !== trip.id)];
 }
 
-/** Keyed by an object that outlives a tick, so that ticking does not check every border again. */
-const planCache = new WeakMap<Trip['passports'], { inputs: unknown[]; plan: DocumentPlan }>();
+const getCachedPlan = createInputCache<DocumentPlan>();
 
-export const planDocuments = memoizePlan((trip, context): DocumentPlan => {
-  const inputs = listPlanInputs(trip, context);
-  const cached = planCache.get(trip.passports);
-  if (
-    cached?.inputs.length === inputs.length &&
-    cached.inputs.every((input, index) => input === inputs[index])
-  )
-    return cached.plan;
-  const plan = computePlan(trip, context);
-  planCache.set(trip.passports, { inputs, plan });
-  return plan;
-});
+/** Cached by `trip.passports`, which outlives a tick, so that ticking checks no border again. */
+export const planDocuments = memoizePlan((trip, context): DocumentPlan =>
+  getCachedPlan(trip.passports, listPlanInputs(trip, context), () => computePlan(trip, context)),
+);

@@ -1,10 +1,12 @@
 import { sumBy } from '../../model/collections';
 import { countMinutesBetween, type IsoDate } from '../../model/dates';
 import type { Finding } from '../../model/finding';
+import { createInputCache } from '../../model/inputCache';
 import type { Leg } from '../../model/leg';
 import type { Trip } from '../../model/trip';
 import { getCityName } from '../../reference/places/airports';
 import type { PlanContext } from '../context';
+import { listNationalities } from '../documents/crossing';
 import { listJourneys, type Journey } from '../route/journeys';
 import type { Connection, ConnectionFlag, EstimatedLayover } from './connection';
 import { estimateConnection, listAdditions } from './estimate';
@@ -144,7 +146,7 @@ export function hasFailure(findings: readonly Finding[]): boolean {
 export function checkFlights(
   trip: Trip,
   today: IsoDate,
-  nationalities: readonly string[] = trip.passports.map(({ nationality }) => nationality),
+  nationalities: readonly string[] = listNationalities(trip),
 ): FlightCheck {
   const tripJourneys = listJourneys(trip);
   const stayAreas = new Set(
@@ -174,7 +176,7 @@ export function checkFlights(
   };
 }
 
-const cachedChecks = new WeakMap<readonly Leg[], { inputs: unknown[]; check: FlightCheck }>();
+const getCachedCheck = createInputCache<FlightCheck>();
 
 /**
  * Cached by the fields that the check reads and not by the trip, so that an unrelated edit such as
@@ -183,9 +185,5 @@ const cachedChecks = new WeakMap<readonly Leg[], { inputs: unknown[]; check: Fli
 export function getFlightCheck(trip: Trip, { today }: PlanContext): FlightCheck {
   const { legs, destAirport, luggagePlan, preferences, passports, documents } = trip;
   const inputs = [today, destAirport, luggagePlan, preferences, passports, documents];
-  const cached = cachedChecks.get(legs);
-  if (cached?.inputs.every((input, index) => input === inputs[index])) return cached.check;
-  const check = checkFlights(trip, today);
-  cachedChecks.set(legs, { inputs, check });
-  return check;
+  return getCachedCheck(legs, inputs, () => checkFlights(trip, today));
 }
