@@ -74,6 +74,7 @@ export const recordSchemas: SubjectCheck['recordSchemas'] = {
       validUntil: dateField.optional(),
       condition: sentenceField,
       verifyNote: sentenceField,
+      isFreeStamp: boolean(),
       bindsVisaHolders: boolean(),
     })
       .noUnknown()

@@ -29,7 +29,7 @@ const OVERRIDES: Record<string, Partial<ArrivalCard>> = {
   JM: { name: 'Enter Jamaica form' },
   JP: { name: 'Visit Japan Web form' },
   LV: { name: 'entry declaration', closesHoursBefore: 48, note: 'Many nationalities are exempt.' },
-  MY: { name: 'Malaysia Digital Arrival Card (MDAC)' },
+  MY: { name: 'Malaysia Digital Arrival Card (MDAC)', opensHoursBefore: 72 },
   NZ: { note: 'It opens 24 hours before your journey starts.' },
   PH: { name: 'eTravel registration' },
   TH: { name: 'Thailand Digital Arrival Card (TDAC)' },

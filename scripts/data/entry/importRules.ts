@@ -51,6 +51,7 @@ const SOURCES: DataSource[] = [
   ADVICE_SOURCES.uk,
   ADVICE_SOURCES.ca,
   ADVICE_SOURCES.us,
+  ADVICE_SOURCES.au,
   SECONDARY_SOURCE,
 ];
 

@@ -91,6 +91,38 @@ function createGibraltarRules(): EntryRule[] {
   ];
 }
 
+function createFreeStampRules(): EntryRule[] {
+  const terms: EntryTerms = { category: 'visaOnArrival', isFreeStamp: true };
+  return [
+    createAdviceRule('GB', 'AE', { ...terms, maxStayDays: 90 }),
+    createAdviceRule('CA', 'AE', { ...terms, maxStayDays: 90 }),
+    createAdviceRule('AU', 'AE', {
+      ...terms,
+      verifyNote: 'Only the advice for other passports says that it is free.',
+    }),
+    createAdviceRule('GB', 'TO', { ...terms, maxStayDays: 30 }),
+  ];
+}
+
+/** What covers a stay over the usual limit, where that is less than an embassy visa. */
+function createLongerStayRules(): EntryRule[] {
+  return [
+    {
+      ...createAdviceRule('CA', 'TH', {
+        category: 'eVisa',
+        condition: 'Choose a type that covers your whole stay.',
+      }),
+      nationalities: selectPassports((code) => code !== 'TH'),
+    },
+    {
+      ...createAdviceRule('CA', 'VN', { category: 'eVisa', maxStayDays: 90 }),
+      nationalities: selectByMatrix('VN', 'visaFree'),
+    },
+    createAdviceRule('GB', 'MG', { category: 'visaOnArrival', maxStayDays: 60 }),
+    createAdviceRule('CA', 'MG', { category: 'visaOnArrival', maxStayDays: 60 }),
+  ].map((rule) => ({ ...rule, isForLongerStay: true }));
+}
+
 /** Rules that take precedence over the nationality lists. */
 export function createPriorityRules(lists: NationalityList[]): EntryRule[] {
   const citeList = (listId: string): Citation => citeSource(getList(lists, listId));
@@ -151,6 +183,8 @@ export function createAdviceRules(): EntryRule[] {
     ...createExpiringWaiverRules('BY'),
     ...createExpiringWaiverRules('MN'),
     ...createGibraltarRules(),
+    ...createFreeStampRules(),
+    ...createLongerStayRules(),
     {
       id: 'cn-travel-permit',
       destinations: 'CN',
@@ -204,14 +238,5 @@ export function createAdviceRules(): EntryRule[] {
       category: 'visaFree',
       maxStayDays: 30,
     }),
-    {
-      ...createAdviceRule('CA', 'VN', { category: 'eVisa', maxStayDays: 90 }),
-      nationalities: selectByMatrix('VN', 'visaFree'),
-      isForLongerStay: true,
-    },
-    ...['GB', 'CA'].map((audience) => ({
-      ...createAdviceRule(audience, 'MG', { category: 'visaOnArrival', maxStayDays: 60 }),
-      isForLongerStay: true,
-    })),
   ];
 }

@@ -121,6 +121,7 @@ export const TRANSIT_ANNOTATIONS: Record<string, TransitAnnotation[]> = {
   'cn-240h': [
     {
       effect: 'landsideExemption',
+      maxHours: 240,
       text: 'Your nationality is exempt for up to 240 hours at designated ports, if you hold a confirmed ticket to a third country or region and stay in the permitted area.',
     },
   ],
@@ -174,6 +175,7 @@ export const TRANSIT_ANNOTATIONS: Record<string, TransitAnnotation[]> = {
   'sg-96h': [
     {
       effect: 'landsideExemption',
+      maxHours: 96,
       text: 'Your nationality may be exempt for up to 96 hours with a confirmed onward ticket.',
       nationalityNotes: {
         IN: 'You must also hold a visa or long-term pass for Australia, Canada, Germany, Japan, New Zealand, Switzerland, the UK or the US.',

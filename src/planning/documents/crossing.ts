@@ -1,11 +1,13 @@
-import type { IsoDate } from '../../model/dates';
+import { MINUTES_PER_DAY, MINUTES_PER_HOUR, type IsoDate } from '../../model/dates';
 import { isPermitValidOn, type Permit } from '../../model/passport';
 import type { Trip } from '../../model/trip';
-import type { Border } from './borders';
+import { findTransitRule, type TransitRule } from '../../reference/flights/transitRules';
+import { listBorders, type Border } from './borders';
 import {
   getDifficulty,
   getEntryRequirement,
   hasRightOfEntry,
+  needsApplication,
   type EntryRequirement,
 } from './entryRequirement';
 import { findPermit } from './permits';
@@ -81,4 +83,14 @@ export function createCrossing(
 /** False for citizens, free movers and residents, whom the formalities for visitors do not bind. */
 export function isVisitor({ requirement, permit }: Crossing): boolean {
   return !hasRightOfEntry(requirement.category) && permit?.kind !== 'residence';
+}
+
+/** A waiver for a short stay on the way to a third country. It has conditions that we cannot test. */
+export function findStopoverExemption(crossing: Crossing): TransitRule | undefined {
+  const { trip, border, nationality, requirement } = crossing;
+  if (!needsApplication(requirement.category) || listBorders(trip).length < 2 || border.isOpenEnded)
+    return undefined;
+  const rule = findTransitRule(border.countryCode, 'landsideExemption', nationality);
+  const stayHours = ((border.stayDays - 1) * MINUTES_PER_DAY) / MINUTES_PER_HOUR;
+  return rule?.maxHours && stayHours <= rule.maxHours ? rule : undefined;
 }

@@ -219,3 +219,14 @@ test('an application is listed as a warning until it is ticked', () => {
     'info',
   ]);
 });
+
+test('an arrival card with no known window is due before an overnight flight leaves', () => {
+  const legs = buildFlights('LHR JNB 2027-06-10T19:00 2027-06-11T07:00');
+  expect(findFinding({ destAirport: 'JNB', legs }, 'arrival-card').task.dueDate).toBe('2027-06-09');
+});
+
+test('an arrival card with a generic name says which country it is for', () => {
+  expect(findFinding({ destAirport: 'PVG' }, 'arrival-card').title).toBe(
+    'Complete the online arrival card for China',
+  );
+});

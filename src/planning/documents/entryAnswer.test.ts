@@ -53,7 +53,7 @@ describe('status', () => {
     ['a recent list', 'GB', 'HND', 'pass'],
     ['the matrix alone', 'DE', 'EZE', 'verify'],
     ['a copy over a year old', 'US', 'MEX', 'verify'],
-    ['a copy of unknown age', 'DE', 'MAD', 'verify'],
+    ['a list of visa nationals', 'IN', 'JFK', 'warn'],
     ['a lapsed waiver', 'GB', 'PEK', 'verify'],
     ['no source', 'IN', 'BDA', 'verify'],
     ['a restriction', 'NG', 'JFK', 'fail'],
@@ -89,7 +89,7 @@ test.each([
 });
 
 test('the planned days of a one-way trip count against the waiver', () => {
-  expect(getEntry('GB', 'BKK', { type: 'oneWay', plannedDays: 31 }).label).toBe('Visa');
+  expect(getEntry('GB', 'BKK', { type: 'oneWay', plannedDays: 31 }).label).toBe('e-Visa');
 });
 
 test('two cities in one country count as one stay', () => {
@@ -112,6 +112,34 @@ test('an open jaw that may exceed the waiver is a Verify item and not a visa', (
     label: 'Visa-free',
     finding: { status: 'verify' },
   });
+});
+
+test('free movement passes and still shows that the age of its source is unknown', () => {
+  expect(getEntry('DE', 'MAD').finding).toMatchObject({
+    status: 'pass',
+    citation: { isAgeUnknown: true },
+  });
+});
+
+test('a free stamp on arrival passes without a task', () => {
+  expect(getEntry('GB', 'DXB').finding).toMatchObject({ status: 'pass', task: undefined });
+});
+
+test.each([
+  ['a stopover on the way to a third country', '2027-06-15', 'You may need a visa for China'],
+  ['a stop of over 240 hours', '2027-06-22', 'You need a visa for China'],
+])('%s decides the stopover exemption', (_stop, exitDate, expected) => {
+  const legs = buildFlights(
+    'LHR PVG 2027-06-10T12:00 2027-06-11T07:00',
+    `PVG HND ${exitDate}T10:00 ${exitDate}T14:00`,
+  );
+  expect(getEntry('US', 'PVG', { legs, returnDate: '2027-06-30' }).finding.title).toBe(expected);
+});
+
+test('a return trip to China has no stopover exemption', () => {
+  expect(getEntry('US', 'PVG', { returnDate: '2027-06-14' }).finding.title).toBe(
+    'You need a visa for China',
+  );
 });
 
 describe('permits', () => {

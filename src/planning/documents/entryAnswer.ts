@@ -8,9 +8,14 @@ import { getPassportName } from '../../reference/entry/nationalities';
 import { listPortals, type Portal, type PortalKind } from '../../reference/entry/portals';
 import { createRuleFinding } from '../ruleFinding';
 import { getMilestoneDates } from '../timeline/milestones';
-import type { Crossing } from './crossing';
+import { findStopoverExemption, type Crossing } from './crossing';
 import { hasRightOfEntry, needsApplication } from './entryRequirement';
-import { describeEntry, getEntryLabel, getPermissionName } from './entryWording';
+import {
+  describeApplication,
+  describeEntry,
+  getEntryLabel,
+  getPermissionName,
+} from './entryWording';
 import {
   createDocumentTask,
   createMissingFinding,
@@ -41,10 +46,11 @@ type AnswerContent = Omit<EntryAnswer, 'finding'> &
   Pick<Finding, 'status' | 'reason' | 'link' | 'task'>;
 
 function findPortal({ requirement, border }: Crossing): Portal | undefined {
-  const { category, lapsedOn, scheme } = requirement;
+  const { category, lapsedOn, scheme, isFreeStamp } = requirement;
+  if (isFreeStamp) return undefined;
   const kinds = PORTAL_KINDS_BY_CATEGORY[lapsedOn ? 'authorisation' : category] ?? [];
   const portals = listPortals(requirement.policyCountry ?? border.countryCode, kinds);
-  return portals.find((portal) => portal.scheme === scheme && scheme) ?? portals[0];
+  return portals.find((portal) => scheme !== undefined && portal.scheme === scheme) ?? portals[0];
 }
 
 function toLink({ url, kind, scheme }: Portal): Link {
@@ -52,44 +58,64 @@ function toLink({ url, kind, scheme }: Portal): Link {
   return { label: `Open the official ${subject} site`, url };
 }
 
-function createEntryTask(crossing: Crossing, portal: Portal | undefined): TaskDraft | undefined {
+function describeApplicationNeed(crossing: Crossing): string {
+  const areaName = crossing.border.nameInSentence;
+  if (findStopoverExemption(crossing))
+    return 'First check whether the stopover exemption covers you.';
+  return crossing.requirement.verifyNote
+    ? `Our source is uncertain, so first confirm that ${areaName} asks for it.`
+    : `You cannot board for ${areaName} without it.`;
+}
+
+function createApplicationTask(crossing: Crossing, portal: Portal | undefined): TaskDraft {
   const { border, requirement, nationality } = crossing;
   const { category, citation } = requirement;
-  const url = portal?.url ?? citation?.sourceUrl;
-  if (category === 'restricted' || category === 'visaOnArrival') {
-    const isRestricted = category === 'restricted';
-    return createDocumentTask(`${isRestricted ? 'restricted' : 'arrival-visa'}:${border.area}`, {
-      milestone: isRestricted ? 'd60' : 'd14',
-      title: isRestricted
-        ? `Ask the embassy whether you can enter ${border.nameInSentence}`
-        : `Confirm the visa on arrival for ${border.nameInSentence}`,
-      reason: isRestricted
-        ? 'Entry is restricted for your passport, so ask before you pay for anything.'
-        : 'Check that your airport issues it, and whether it takes a fee in cash or a photo.',
-      inputs: getPassportName(nationality),
-      url,
-    });
-  }
-  if (!needsApplication(category)) return undefined;
   const permission = getPermissionName(crossing);
   const isAuthorisation = category === 'authorisation';
-  const isQuick = isAuthorisation || (category === 'eVisa' && portal?.kind === 'onlineVisa');
+  const isOnline = isAuthorisation || (category === 'eVisa' && portal?.kind === 'onlineVisa');
+  const title = `Apply for your ${describeApplication(crossing)}`;
   return createDocumentTask(`apply:${border.area}`, {
-    milestone: isQuick ? 'd30' : 'd60',
-    title: `Apply for your ${permission}${requirement.scheme ? '' : ` for ${border.nameInSentence}`}`,
+    milestone: isOnline ? 'd30' : 'd60',
+    title: findStopoverExemption(crossing) ? `${title}, unless you are exempt` : title,
     reason: joinSentences([
-      requirement.verifyNote
-        ? `Our source is uncertain, so first confirm that ${border.nameInSentence} asks for it.`
-        : `You cannot board for ${border.nameInSentence} without it.`,
+      describeApplicationNeed(crossing),
       portal?.timing ??
-        (isQuick
+        (isOnline
           ? 'Applying early leaves time if it is refused.'
           : 'Appointments and processing can take weeks.'),
     ]),
     // An authorisation outlasts a change of dates, and a visa often does not.
     inputs: `${permission}, ${isAuthorisation ? getPassportName(nationality) : describeTravel(crossing)}`,
+    url: portal?.url ?? citation?.sourceUrl,
+  });
+}
+
+function createEntryTask(crossing: Crossing, portal: Portal | undefined): TaskDraft | undefined {
+  const { border, requirement, nationality } = crossing;
+  const { category, citation, isFreeStamp } = requirement;
+  if (needsApplication(category)) return createApplicationTask(crossing, portal);
+  const url = portal?.url ?? citation?.sourceUrl;
+  if (category === 'restricted')
+    return createDocumentTask(`restricted:${border.area}`, {
+      milestone: 'd60',
+      title: `Ask the embassy whether you can enter ${border.nameInSentence}`,
+      reason: 'Entry is restricted for your passport, so ask before you pay for anything.',
+      inputs: getPassportName(nationality),
+      url,
+    });
+  if (category !== 'visaOnArrival' || isFreeStamp) return undefined;
+  return createDocumentTask(`arrival-visa:${border.area}`, {
+    milestone: 'd14',
+    title: `Confirm the visa on arrival for ${border.nameInSentence}`,
+    reason: 'Check that your airport issues it, and whether it takes a fee in cash or a photo.',
+    inputs: getPassportName(nationality),
     url,
   });
+}
+
+function describeApplicationDate({ trip, today }: Crossing, { milestone }: TaskDraft): Fact {
+  const date = getMilestoneDates(trip)[milestone];
+  return { label: 'Best to apply', value: date > today ? `Around ${formatDayMonth(date)}` : 'Now' };
 }
 
 function listStayFacts({ trip, border, requirement }: Crossing): Fact[] {
@@ -114,28 +140,22 @@ function findStayCaveat({ border, requirement: { maxStayDays } }: Crossing): str
 }
 
 function getEntryStatus(crossing: Crossing): Status {
-  const { category, exceededTerms, lapsedOn, verifyNote } = crossing.requirement;
+  const { category, exceededTerms, lapsedOn, verifyNote, isFreeStamp } = crossing.requirement;
   if (category === 'restricted') return 'fail';
   if (exceededTerms) return 'warn';
   if (lapsedOn || verifyNote || findStayCaveat(crossing)) return 'verify';
-  return category === 'visaFree' || hasRightOfEntry(category) ? 'pass' : 'info';
+  if (needsApplication(category)) return 'warn';
+  return category === 'visaOnArrival' && !isFreeStamp ? 'info' : 'pass';
 }
 
 function answerFromRule(crossing: Crossing): AnswerContent {
-  const { trip, border, requirement, today } = crossing;
+  const { trip, border, requirement } = crossing;
   const { clause, explanation } = describeEntry(crossing);
   const portal = findPortal(crossing);
   const task = createEntryTask(crossing, portal);
   const isApplicationNeeded = needsApplication(requirement.category);
-  const applyDate = isApplicationNeeded && task && getMilestoneDates(trip)[task.milestone];
-  const applyFacts = applyDate
-    ? [
-        {
-          label: 'Best to apply',
-          value: applyDate > today ? `Around ${formatDayMonth(applyDate)}` : 'Now',
-        },
-      ]
-    : [];
+  const facts = listStayFacts(crossing);
+  if (isApplicationNeeded && task) facts.push(describeApplicationDate(crossing, task));
   const expiredPermit = isApplicationNeeded && findPermit(trip, border.area);
   return {
     label:
@@ -152,7 +172,7 @@ function answerFromRule(crossing: Crossing): AnswerContent {
       findStayCaveat(crossing),
       requirement.verifyNote,
     ]),
-    facts: [...listStayFacts(crossing), ...applyFacts],
+    facts,
     link: portal && toLink(portal),
     task,
     isApplicationNeeded,
@@ -207,8 +227,18 @@ function getAnswerContent(crossing: Crossing): AnswerContent {
     : answerFromRule(crossing);
 }
 
+function addProvenance(content: Omit<Finding, 'origin' | 'citation'>, crossing: Crossing): Finding {
+  const { requirement, permit, today } = crossing;
+  const exemption = permit ? undefined : findStopoverExemption(crossing);
+  const citation = exemption?.citation ?? requirement.citation;
+  if (!citation) return { ...content, origin: 'entered' };
+  // Free movement is a standing legal right, so the source's age is shown but raises no Verify item.
+  if (hasRightOfEntry(requirement.category)) return { ...content, origin: 'rule', citation };
+  return createRuleFinding(content, citation, today);
+}
+
 export function answerEntry(crossing: Crossing): EntryAnswer {
-  const { border, nationality, requirement, permit, today } = crossing;
+  const { border, nationality, requirement, permit } = crossing;
   const { label, clause, facts, isApplicationNeeded, ...content } = getAnswerContent(crossing);
   const answer = { label, clause, facts, isApplicationNeeded };
   const id = `documents:entry:${border.area}:${nationality}`;
@@ -216,14 +246,6 @@ export function answerEntry(crossing: Crossing): EntryAnswer {
   if (requirement.category === 'unknown' && !permit)
     return { ...answer, facts: [], finding: createMissingFinding(id, title, border.countryCode) };
 
-  const body = {
-    ...content,
-    id,
-    title,
-    reason: joinSentences([border.connectionReason, content.reason]),
-  };
-  const finding: Finding = requirement.citation
-    ? createRuleFinding(body, requirement.citation, today)
-    : { ...body, origin: 'entered' };
-  return { ...answer, finding };
+  const reason = joinSentences([border.connectionReason, content.reason]);
+  return { ...answer, finding: addProvenance({ ...content, id, title, reason }, crossing) };
 }

@@ -5,13 +5,13 @@ import type { BorderPlan } from './borderPlan';
 import { listBorders } from './borders';
 import { createCrossing } from './crossing';
 import { mergeFindings, planDocuments } from './documentPlan';
-import { answerEntry } from './entryAnswer';
+import { answerEntry, type EntryAnswer } from './entryAnswer';
 import { hasRightOfEntry } from './entryRequirement';
 import { listArrivalCardFindings, listEuropeanSystemFindings } from './formalities';
 import { describePassportRule } from './passportChecks';
 import { findDualCitizenFinding, listPassportSteps } from './passportChoice';
 import { listProofFindings } from './proofs';
-import { isTicked } from './tasks';
+import { isTaskDone } from './tasks';
 
 function describePassportSteps({ border, selected }: BorderPlan): Finding {
   return {
@@ -25,20 +25,26 @@ function describePassportSteps({ border, selected }: BorderPlan): Finding {
   };
 }
 
+/** An application stops being a warning once its task is done. */
+export function getEntryFinding(
+  trip: Trip,
+  { finding, isApplicationNeeded }: EntryAnswer,
+): Finding {
+  return isApplicationNeeded && isTaskDone(trip, finding)
+    ? { ...finding, status: 'info' }
+    : finding;
+}
+
 /** Everything on the Documents screen except yellow fever, which belongs to the health findings. */
 export const listDocumentFindings = memoizePlan((trip, context): Finding[] => {
   const { findings, borders } = planDocuments(trip, context);
   const dualBorders = borders.filter(({ recommendation }) => recommendation);
-  const openApplicationIds = borders.flatMap(({ selected: { entry } }) =>
-    entry.isApplicationNeeded && !isTicked(trip, entry.finding) ? entry.finding.id : [],
-  );
-  // There is no verdict beside this list, so an open application must stand out by itself.
-  const markedFindings = findings.map((finding): Finding =>
-    finding.status === 'info' && openApplicationIds.includes(finding.id)
-      ? { ...finding, status: 'warn' }
-      : finding,
-  );
-  return [...markedFindings, ...dualBorders.map(describePassportSteps)];
+  const currentFindings = findings.map((finding) => {
+    const entry = borders.find(({ selected }) => selected.entry.finding === finding)?.selected
+      .entry;
+    return entry ? getEntryFinding(trip, entry) : finding;
+  });
+  return [...currentFindings, ...dualBorders.map(describePassportSteps)];
 });
 
 /** The checks of the passport in use at each border. */

@@ -12,8 +12,8 @@ import { getCountryNameInSentence } from '../../reference/places/countries';
 import { getEntryArea } from '../../reference/places/entryAreas';
 import { createRuleFinding } from '../ruleFinding';
 import { getOriginCountry } from '../route/stays';
+import { MAX_JOURNEY_DAYS } from '../route/tripDates';
 import { findMilestoneForDate } from '../timeline/milestones';
-import type { Border } from './borders';
 import { isVisitor, type Crossing } from './crossing';
 import { hasRightOfEntry } from './entryRequirement';
 import { createDocumentTask, describeTravel } from './findingParts';
@@ -37,21 +37,29 @@ function describeWindow(
   return date ? `${timing}, on about ${formatWeekdayDate(date)}.` : `${timing}.`;
 }
 
-/** The day that the window opens or closes. A card with no known window is done the day before. */
-function findCardDate(card: ArrivalCard, border: Border): IsoDate | undefined {
+/**
+ * The day that the window opens or closes. With no known window it is the day before the flight,
+ * because the airline can ask for the card at check-in.
+ */
+function findCardDate(card: ArrivalCard, { trip, border }: Crossing): IsoDate | undefined {
   if (border.openJawEnd === 'departure') return undefined;
-  const hours = card.opensHoursBefore ?? card.closesHoursBefore ?? HOURS_PER_DAY;
-  return addDays(border.arrivalDate, -hours / HOURS_PER_DAY);
+  const hours = card.opensHoursBefore ?? card.closesHoursBefore;
+  if (hours) return addDays(border.arrivalDate, -hours / HOURS_PER_DAY);
+  const isOutbound = border.arrivalDate <= addDays(trip.departDate, MAX_JOURNEY_DAYS);
+  return addDays(isOutbound ? trip.departDate : border.arrivalDate, -1);
 }
 
-function describeArrivalCard({ trip, border, today }: Crossing, card: ArrivalCard): Finding {
-  const dueDate = findCardDate(card, border);
+function describeArrivalCard(crossing: Crossing, card: ArrivalCard): Finding {
+  const { trip, border, today } = crossing;
+  const dueDate = findCardDate(card, crossing);
+  const countryName = getCountryNameInSentence(card.country);
+  const isGenericName = card.name === card.name.toLowerCase();
   const task = createDocumentTask(`arrival-card:${card.country}`, {
     milestone: dueDate ? findMilestoneForDate(trip, dueDate) : 'arrival',
     dueDate,
-    title: `Complete the ${card.name}`,
+    title: `Complete the ${card.name}${isGenericName ? ` for ${countryName}` : ''}`,
     reason: joinSentences([
-      REQUIREMENT_SENTENCES[card.requirement](getCountryNameInSentence(card.country)),
+      REQUIREMENT_SENTENCES[card.requirement](countryName),
       describeWindow(card, dueDate),
       card.note,
     ]),

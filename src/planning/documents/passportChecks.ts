@@ -8,7 +8,7 @@ import type { Trip } from '../../model/trip';
 import { getPassportName } from '../../reference/entry/nationalities';
 import { SCHENGEN_AREA } from '../../reference/places/entryAreas';
 import { createRuleFinding } from '../ruleFinding';
-import { getTripEndDate, isTripLengthAssumed } from '../route/tripDates';
+import { getTripEndDate, isTripLengthAssumed, MAX_JOURNEY_DAYS } from '../route/tripDates';
 import type { Crossing } from './crossing';
 import { hasRightOfEntry } from './entryRequirement';
 import { createDocumentTask, createMissingFinding } from './findingParts';
@@ -20,8 +20,6 @@ import {
 } from './passportRule';
 
 const CAUTION_MONTHS = 6;
-/** The law tests the day of arrival, which can be this many days after departure. */
-const MAX_FLIGHT_DAYS = 2;
 
 export type PassportStatus = 'pass' | 'warn' | 'fail';
 
@@ -136,11 +134,14 @@ function checkIssueRule(
   const statements = rule.statements.filter(({ issuedWithinYears }) => issuedWithinYears);
   if (!statements[0]) return undefined;
   const anniversary = addMonths(passport.issueDate, MAX_PASSPORT_AGE_YEARS * 12);
-  const isNearDeparture = anniversary <= addDays(trip.departDate, MAX_FLIGHT_DAYS);
-  const isTooOld = anniversary < (isNearDeparture ? trip.departDate : border.lastArrivalDate);
-  const isBorderline = isNearDeparture || anniversary === border.lastArrivalDate;
-  const inTimeStatus = isBorderline ? 'warn' : 'pass';
-  const status = isTooOld ? getBreachStatus(statements.length, rule) : inTimeStatus;
+  // The law tests the day of arrival, so an anniversary during the outbound journey is a warning.
+  const isDuringJourney =
+    anniversary >= trip.departDate && anniversary <= addDays(trip.departDate, MAX_JOURNEY_DAYS);
+  const isTooOld =
+    anniversary < trip.departDate || (!isDuringJourney && anniversary < border.lastArrivalDate);
+  let status: PassportStatus = 'pass';
+  if (isTooOld) status = getBreachStatus(statements.length, rule);
+  else if (isDuringJourney || anniversary === border.lastArrivalDate) status = 'warn';
   const outcomes = { pass: 'meets', warn: 'may break', fail: 'breaks' };
   const content = {
     id: `documents:ten-years:${border.area}`,

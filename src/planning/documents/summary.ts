@@ -3,7 +3,6 @@ import type { Trip } from '../../model/trip';
 import type { EntryCategory } from '../../reference/entry/entryTerms';
 import type { PlanContext } from '../context';
 import { planDocuments } from './documentPlan';
-import { hasRightOfEntry } from './entryRequirement';
 import { listPassportFindings } from './findings';
 import { getPassportStatus, PASSPORT_STATUS_CAPTIONS } from './passportChecks';
 import type { PassportOption } from './passportChoice';
@@ -29,9 +28,8 @@ function getFigure({ entry: { label }, crossing }: PassportOption): string {
 }
 
 /** A Verify item often reads as good news, so its task words the alert. */
-function getAlert({ mainProblem, leadOption }: Verdict): SectionSummary['alert'] {
+function getAlert({ mainProblem }: Verdict): SectionSummary['alert'] {
   if (mainProblem?.status !== 'verify') return mainProblem;
-  if (leadOption && hasRightOfEntry(leadOption.crossing.requirement.category)) return undefined;
   const { title, reason } = mainProblem.task ?? mainProblem;
   return { status: 'verify', title, reason };
 }

@@ -15,7 +15,7 @@ export function collectTasks(findings: readonly Finding[]): TaskDraft[] {
     );
 }
 
-export function isTicked(trip: Trip, { task }: Finding): boolean {
+export function isTaskDone(trip: Trip, { task }: Finding): boolean {
   return task !== undefined && getTaskState(trip, task).done;
 }
 

@@ -1,5 +1,5 @@
 import { buildPassport, buildTrip } from '../../../dev/samples/builders';
-import { buildPassports, VIA_SCHENGEN_TRIP } from '../../../test/support/documents';
+import { buildFlights, buildPassports, VIA_SCHENGEN_TRIP } from '../../../test/support/documents';
 import { buildContext } from '../../../test/support/planContext';
 import type { Trip } from '../../model/trip';
 import { setTaskDone } from '../timeline/taskState';
@@ -8,6 +8,22 @@ import { getVerdict } from './verdict';
 
 const context = buildContext();
 const SHORT_PASSPORTS = [buildPassport({ expiryDate: '2027-10-20' })];
+
+const VIA_TORONTO_TRIP = buildTrip({
+  destAirport: 'MEX',
+  legs: buildFlights(
+    'LHR YYZ 2027-06-10T09:00 2027-06-10T12:00',
+    'YYZ MEX 2027-06-10T15:00 2027-06-10T18:00',
+  ),
+});
+
+function buildOpenJaw(homeboundAirport: string) {
+  const legs = buildFlights(
+    'LHR HND 2027-06-10T09:00 2027-06-11T07:00',
+    `${homeboundAirport} LHR 2027-06-20T10:00 2027-06-20T17:00`,
+  );
+  return { legs };
+}
 
 function tickNextTask(trip: Trip) {
   return setTaskDone(trip, getVerdict(trip, context).nextTask, true);
@@ -28,6 +44,26 @@ test.each([
     'warn',
     VIA_SCHENGEN_TRIP,
   ],
+  [
+    'You need no visa for Japan, but you may need a K-ETA for South Korea.',
+    'verify',
+    buildOpenJaw('ICN'),
+  ],
+  [
+    'Your passport passes our checks, and you need no visa for Japan or Taiwan.',
+    'pass',
+    buildOpenJaw('TPE'),
+  ],
+  [
+    'You need no visa for Mexico, but you may need an approved Canada eTA to pass through Canada.',
+    'warn',
+    VIA_TORONTO_TRIP,
+  ],
+  [
+    'Your passport passes our checks, and you have free movement in Spain.',
+    'pass',
+    { destAirport: 'MAD', passports: buildPassports('IE') },
+  ],
   ['A one-way ticket may not get you into Japan.', 'warn', { type: 'oneWay' }],
   ['This is a domestic trip, with no border to cross.', 'pass', { destAirport: 'EDI' }],
   ['This trip crosses a border, so you need a passport.', 'warn', { passports: [] }],
@@ -40,6 +76,10 @@ test('ticking an application settles it', () => {
     sentence: 'Your passport passes our checks, and you have applied for your ESTA.',
     badge: { status: 'pass' },
   });
+});
+
+test('ticking an airside transit item settles it', () => {
+  expect(getVerdict(tickNextTask(VIA_TORONTO_TRIP), context).badge.status).toBe('pass');
 });
 
 test('ticking a renewal does not clear a fail', () => {

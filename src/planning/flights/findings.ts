@@ -6,6 +6,7 @@ import type { PlanContext } from '../context';
 import { TIGHT_LABEL, type Connection } from './connection';
 import { isTight } from './estimate';
 import { checkFlights, getFlightCheck } from './flightCheck';
+import { isAirsideVisaFinding } from './transitFindings';
 
 /** States in words what the Connections screen draws as bars. */
 function describeLayover({ id, city, arriving, minutes = 0, estimate }: Connection): Finding[] {
@@ -36,4 +37,11 @@ export function listConnectionFindings(
     .flatMap(({ findings, connection }) =>
       connection ? [...findings, ...describeLayover(connection), ...connection.findings] : findings,
     );
+}
+
+/** The transit flags that no border of the documents plan covers. */
+export function listAirsideVisaFindings(trip: Trip, context: PlanContext): Finding[] {
+  return getFlightCheck(trip, context)
+    .connections.filter(({ flags }) => flags.includes('transitVisa'))
+    .flatMap(({ findings }) => findings.filter(isAirsideVisaFinding));
 }

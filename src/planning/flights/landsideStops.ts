@@ -15,20 +15,21 @@ interface LandsideStop {
   reason: string;
 }
 
-const ENTRY_REASONS: Record<EntryCause, (areaName: string, city: string) => string> = {
-  usArrival: (_areaName, city) =>
+const ENTRY_REASONS: Record<EntryCause, (areaName: string, airport: Airport) => string> = {
+  usArrival: (_areaName, { city }) =>
     `You pass US immigration in ${city}, as everyone does at their first US airport.`,
-  precleared: (areaName, city) => `You enter ${areaName} to change planes in ${city}.`,
-  onwardFlight: (areaName, city) =>
+  precleared: (areaName, { city }) => `You enter ${areaName} to change planes in ${city}.`,
+  onwardFlight: (areaName, { city }) =>
     `You enter ${areaName} in ${city}, because your next flight stays inside it.`,
-  airportChange: (areaName, city) => `You enter ${areaName} to change airports in ${city}.`,
-  bagCollection: (_areaName, city) => `You pass border control in ${city} to collect your bags.`,
-  flightFromIreland: (areaName, city) =>
+  airportChange: (areaName, { city }) => `You enter ${areaName} to change airports in ${city}.`,
+  bagCollection: (_areaName, { city }) =>
+    `You pass border control in ${city} to collect your bags.`,
+  flightFromIreland: (areaName, { city }) =>
     `You enter ${areaName} when you land in ${city} from Ireland, even without a passport check.`,
-  flightToIreland: (areaName, city) =>
+  flightToIreland: (areaName, { city }) =>
     `You enter ${areaName} in ${city}, because flights to Ireland leave from beyond its border control.`,
-  noAirsideTransit: (areaName, city) =>
-    `You enter ${areaName} in ${city}, because this airport has no airside connections.`,
+  noAirsideTransit: (areaName, { city, name }) =>
+    `You enter ${areaName} in ${city}, because ${name} has no airside connections.`,
 };
 
 /** "the Schengen area", "the United Kingdom" or "Japan" */
@@ -37,8 +38,8 @@ export function getAreaName({ countryCode }: Airport): string {
   return area === SCHENGEN_AREA ? 'the Schengen area' : getCountryNameInSentence(area);
 }
 
-export function describeEntry(airport: Airport, entryCause: EntryCause): string {
-  return ENTRY_REASONS[entryCause](getAreaName(airport), airport.city);
+export function describeEntryCause(airport: Airport, entryCause: EntryCause): string {
+  return ENTRY_REASONS[entryCause](getAreaName(airport), airport);
 }
 
 /** Each connection at which an entry area is entered, also when the trip then stays in that area. */
@@ -49,7 +50,7 @@ export const listLandsideStops = memoizeByIdentity((trip: Trip): LandsideStop[] 
       borderStops.flatMap(({ airport, entryCause }) => {
         if (!entryCause) return [];
         const date = getDatePart(arriving.leg.arrLocal);
-        return { airport, date, reason: describeEntry(airport, entryCause) };
+        return { airport, date, reason: describeEntryCause(airport, entryCause) };
       }),
     ),
 );

@@ -1,7 +1,7 @@
 import type { TaskDraft } from '../../model/task';
 import type { Trip } from '../../model/trip';
 import type { PlanContext } from '../context';
-import { listDocumentTasks } from '../documents/tasks';
+import { planDocuments } from '../documents/documentPlan';
 import { findHomeboundJourney, findOutboundJourney, listJourneys } from '../route/journeys';
 import { listConfirmTasks } from './connection';
 import { getFlightCheck } from './flightCheck';
@@ -52,12 +52,14 @@ function createAssistanceTask({ preferences }: Trip): FlightTask | undefined {
   };
 }
 
-/** Documents has the task of applying for entry to an area, which answers the transit question. */
+/** The documents plan's entry task for an area also answers the landside transit question. */
 function isCoveredByDocuments({ id }: TaskDraft, trip: Trip, context: PlanContext): boolean {
   const area = findLandsideArea(id);
   return (
     area !== undefined &&
-    listDocumentTasks(trip, context).some((task) => task.id === `documents:apply:${area}`)
+    planDocuments(trip, context).borders.some(
+      ({ border, selected }) => border.area === area && selected.entry.finding.task,
+    )
   );
 }
 

@@ -5,6 +5,7 @@ import type { Preferences } from '../../model/preferences';
 import type { Airport } from '../../reference/places/airports';
 import { listInstants } from '../../reference/places/timeZones';
 import { addConfirmTask, type EstimatedLayover } from './connection';
+import { isTight } from './estimate';
 import { hasEntryControl } from './layovers';
 
 /** With less than this to spare, a queue or a slower pace can use up the layover. */
@@ -26,7 +27,7 @@ export function isImmigrationPoint({ borderStops, preclearance }: EstimatedLayov
 
 function checkTightness(layover: EstimatedLayover): Finding | undefined {
   const { id, city, estimate, minutes = 0 } = layover;
-  if (!estimate || estimate.spareMinutes >= 0) return undefined;
+  if (!estimate || !isTight(estimate)) return undefined;
   const estimatedTime = formatDuration(estimate.totalMinutes);
   return addConfirmTask(
     {
@@ -53,7 +54,7 @@ function checkQueues(layover: EstimatedLayover): Finding | undefined {
       status: 'warn',
       origin: 'estimate',
       title: `Little time for immigration in ${city}`,
-      reason: 'Our estimate leaves out queues, and you have less than an hour to spare.',
+      reason: `Our estimate leaves out queues, and you have ${isTight(layover.estimate) ? 'no time' : 'less than an hour'} to spare.`,
     },
     {
       milestone: 'd14',
@@ -67,14 +68,14 @@ function checkOvernight(layover: EstimatedLayover, preferences: Preferences): Fi
   if (!layover.isOvernight) return undefined;
   const { id, city, arriving, leaving } = layover;
   const period = `from ${getTimePart(arriving.leg.arrLocal)} to ${getTimePart(leaving.leg.depLocal)}`;
-  const isUnwanted = preferences.avoidsOvernightLayovers;
+  const { avoidsOvernightLayovers } = preferences;
   return addConfirmTask(
     {
       id: `flights:overnight:${id}`,
-      status: isUnwanted ? 'warn' : 'verify',
+      status: avoidsOvernightLayovers ? 'warn' : 'verify',
       origin: 'entered',
       title: `Overnight layover in ${city}`,
-      reason: `You wait ${period}${isUnwanted ? ', though you prefer no overnight layovers' : ''}. Some terminals close at night, and leaving one can mean passing border control.`,
+      reason: `You wait ${period}${avoidsOvernightLayovers ? ', though you prefer no overnight layovers' : ''}. Some terminals close at night, and leaving one can mean passing border control.`,
     },
     {
       milestone: 'd14',

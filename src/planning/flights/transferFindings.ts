@@ -6,7 +6,7 @@ import { isSameCity } from '../route/journeys';
 import { addConfirmTask, type EstimatedLayover } from './connection';
 import { ADDED_MINUTES } from './estimate';
 import { findFlightAirline } from './flightNumber';
-import { describeEntry } from './landsideStops';
+import { describeEntryCause } from './landsideStops';
 import { hasEntryControl } from './layovers';
 import { getTerminalName } from './terminals';
 
@@ -133,7 +133,7 @@ function checkImmigration({ id, city, borderStops, bags }: EstimatedLayover): Fi
     status: 'info',
     origin: 'guidance',
     title: `Immigration is in ${city}`,
-    reason: `${describeEntry(stop.airport, stop.entryCause)} ${advice}`,
+    reason: `${describeEntryCause(stop.airport, stop.entryCause)} ${advice}`,
   };
 }
 

@@ -4,15 +4,15 @@ import { isPermitValidOn, type Permit } from '../../model/passport';
 import { joinSentences } from '../../model/text';
 import type { Trip } from '../../model/trip';
 import { getPassportName } from '../../reference/entry/nationalities';
-import { findOfficialPage } from '../../reference/entry/portals';
 import type { Airport } from '../../reference/places/airports';
 import { getCountryNameInSentence } from '../../reference/places/countries';
 import { getEntryArea, getEntryCountry } from '../../reference/places/entryAreas';
 import { getDifficulty, getEntryRequirement, hasRightOfEntry } from '../documents/entryRequirement';
+import { findOfficialLink } from '../documents/findingParts';
 import { describePermit } from '../documents/permits';
 import { createRuleFinding } from '../ruleFinding';
 import { addConfirmTask, type EstimatedLayover } from './connection';
-import { describeEntry, getAreaName } from './landsideStops';
+import { describeEntryCause, getAreaName } from './landsideStops';
 import type { BorderStop } from './layovers';
 import {
   applyEntryRules,
@@ -38,13 +38,6 @@ export interface TransitCheck {
 }
 
 type Assessment = PassportEntry & { requirement: TransitRequirement };
-
-const TITLES: Record<TransitOutcome, string> = {
-  notNeeded: 'No transit visa expected for',
-  doubtful: 'Check the transit rules for',
-  noRule: 'We hold no transit visa rule for',
-  mayBeNeeded: 'Possible transit visa or authorisation for',
-};
 
 const STATUSES: Record<TransitOutcome, Status> = {
   notNeeded: 'info',
@@ -76,12 +69,11 @@ function createMissingRuleFinding(
   content: Pick<Finding, 'id' | 'title' | 'reason' | 'status'>,
   airport: Airport,
 ): Finding {
-  const page = findOfficialPage(airport.countryCode);
   return {
     ...content,
     origin: 'missing',
     reason: `${NOT_IN_DATA_MESSAGE}. ${content.reason}`,
-    link: page && { label: page.sourceName, url: page.sourceUrl },
+    link: findOfficialLink(airport.countryCode),
   };
 }
 
@@ -101,7 +93,23 @@ function createRequirementFinding(
   return addConfirmTask(finding, { milestone, title: taskTitle, inputs });
 }
 
-function describeCover(permit: Permit | undefined, isStayArea: boolean): string | undefined {
+function getTransitTitle(
+  { outcome, document = 'a visa or authorisation' }: TransitRequirement,
+  areaName: string,
+): string {
+  const titles: Record<TransitOutcome, string> = {
+    notNeeded: `No transit visa expected for ${areaName}`,
+    doubtful: `Check the transit rules for ${areaName}`,
+    noRule: `We hold no transit visa rule for ${areaName}`,
+    mayBeNeeded: `You may need ${document} to pass through ${areaName}`,
+  };
+  return titles[outcome];
+}
+
+function describeHeldPermission(
+  permit: Permit | undefined,
+  isStayArea: boolean,
+): string | undefined {
   if (permit) return `Check that your ${describePermit(permit)} covers this connection.`;
   return isStayArea
     ? 'You also stay there on this trip, so check that your permission covers both.'
@@ -120,13 +128,13 @@ function createTransitFinding(
   const name = entryCause ? getAreaName(airport) : getCountryNameInSentence(airport.countryCode);
   const permit = permits.find(({ countryCode }) => getEntryArea(countryCode) === area);
   const reason = joinSentences([
-    entryCause && describeEntry(airport, entryCause),
+    entryCause && describeEntryCause(airport, entryCause),
     requirement.reason,
-    requirement.outcome === 'mayBeNeeded' && describeCover(permit, stayAreas.has(area)),
+    requirement.outcome === 'mayBeNeeded' && describeHeldPermission(permit, stayAreas.has(area)),
   ]);
   const labels = {
     id: `flights:transit:${scope}:${requirement.outcome}`,
-    title: `${TITLES[requirement.outcome]} ${name}`,
+    title: getTransitTitle(requirement, name),
     taskTitle: `Confirm what you need to pass through ${name}`,
     inputs: getPassportName(nationality),
   };
@@ -136,6 +144,10 @@ function createTransitFinding(
 /** The entry area in the id of a landside transit finding. Undefined for any other id. */
 export function findLandsideArea(findingId: string): string | undefined {
   return /^flights:transit:landside:(\w+)/.exec(findingId)?.[1];
+}
+
+export function isAirsideVisaFinding({ id, status }: Finding): boolean {
+  return id.startsWith('flights:transit:airside:') && status === STATUSES.mayBeNeeded;
 }
 
 function createExemptionFinding(

@@ -18,6 +18,8 @@ export type TransitOutcome = (typeof TRANSIT_OUTCOMES)[number];
 
 export interface TransitRequirement {
   outcome: TransitOutcome;
+  /** What may be needed, with its article. Undefined when no single document is known. */
+  document?: string;
   reason: string;
   citation?: Citation;
   exemption?: TransitRule;
@@ -36,35 +38,42 @@ const ENTRY_DOCUMENTS: Partial<Record<EntryCategory, string>> = {
   visa: 'a visa',
 };
 
-function isVisaFree({ entry }: Pick<PassportEntry, 'entry'>): boolean {
+function isVisaFree({ entry }: PassportEntry): boolean {
   return entry.category === 'visaFree' && !entry.lapsedOn;
 }
 
-/** The ordinary entry rules of a foreigner, as they apply to a connection. */
-export function applyEntryRules({ nationality, entry }: PassportEntry): TransitRequirement {
-  const { category, scheme, lapsedOn, condition, verifyNote, citation } = entry;
+function findEntryDocument({ category, scheme }: EntryRequirement): string | undefined {
+  return scheme ? `an approved ${scheme}` : ENTRY_DOCUMENTS[category];
+}
+
+function describeEntryRule({ nationality, entry }: PassportEntry): string {
   const passport = `your ${getPassportName(nationality)}`;
-  if (isVisaFree({ entry })) {
-    const reason = joinSentences([
-      `You can enter without a visa on ${passport}.`,
-      condition,
-      verifyNote,
-    ]);
+  const document = findEntryDocument(entry);
+  if (entry.lapsedOn)
+    return `The waiver for ${passport} was announced only until ${formatDate(entry.lapsedOn)}.`;
+  if (entry.category === 'visaFree')
+    return joinSentences([`You can enter without a visa on ${passport}.`, entry.condition]);
+  if (entry.isFreeStamp)
+    return `On ${passport} the visa is a free stamp on arrival, with nothing to apply for.`;
+  if (entry.category === 'restricted') return `Entry on ${passport} is restricted.`;
+  return document
+    ? `Entry on ${passport} needs ${document}.`
+    : `We hold no entry rule for ${passport}.`;
+}
+
+/** The ordinary entry rules of a foreigner, as they apply to a connection. */
+export function applyEntryRules(passport: PassportEntry): TransitRequirement {
+  const { verifyNote, citation, isFreeStamp } = passport.entry;
+  const reason = joinSentences([describeEntryRule(passport), verifyNote]);
+  if (isVisaFree(passport) || isFreeStamp)
     return { outcome: verifyNote ? 'doubtful' : 'notNeeded', reason, citation };
-  }
-  const document = ENTRY_DOCUMENTS[category];
-  let summary = `We hold no entry rule for ${passport}.`;
-  if (lapsedOn)
-    summary = `The waiver for ${passport} was announced only until ${formatDate(lapsedOn)}.`;
-  else if (document)
-    summary = `Entry on ${passport} needs ${document}${scheme ? ` (${scheme})` : ''}.`;
-  else if (category === 'restricted') summary = `Entry on ${passport} is restricted.`;
-  return { outcome: 'mayBeNeeded', reason: joinSentences([summary, verifyNote]), citation };
+  return { outcome: 'mayBeNeeded', document: findEntryDocument(passport.entry), reason, citation };
 }
 
 function applyDocumentRule(rule: TransitRule, nationality: string): TransitRequirement {
   return {
     outcome: 'mayBeNeeded',
+    document: rule.document,
     reason: joinSentences([
       `On your ${getPassportName(nationality)} you may need ${rule.document}.`,
       rule.text,
@@ -100,15 +109,15 @@ function checkUnlisted(
   const list =
     lists.find(({ nationalityNotes }) => nationalityNotes?.[nationality]) ?? lists.at(-1);
   if (!list) return undefined;
-  const doubt = joinSentences([
+  const caveat = joinSentences([
     list.nationalityNotes?.[nationality],
     !isVisaFree(passport) && findTransitRule(countryCode, 'note', nationality)?.text,
   ]);
   return {
-    outcome: doubt ? 'doubtful' : 'notNeeded',
+    outcome: caveat ? 'doubtful' : 'notNeeded',
     reason: joinSentences([
       `Your ${getPassportName(nationality)} is not on the list for ${list.document}. That holds only while you stay airside.`,
-      doubt,
+      caveat,
     ]),
     citation: list.citation,
   };

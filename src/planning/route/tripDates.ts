@@ -6,7 +6,10 @@ import { findHomeboundJourney } from './journeys';
 /** The length assumed for a one-way trip until the user sets "days to plan for". */
 export const ASSUMED_ONE_WAY_DAYS = 7;
 
-export type TripPhase = 'upcoming' | 'underway' | 'past';
+/** The outbound journey can land up to this many days after the departure date. */
+export const MAX_JOURNEY_DAYS = 2;
+
+type TripPhase = 'upcoming' | 'underway' | 'past';
 
 /** The return date, or the landing day of the flight home when that is later. */
 export function getTripEndDate(trip: Trip): IsoDate {

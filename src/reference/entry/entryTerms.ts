@@ -27,6 +27,8 @@ export interface EntryTerms {
   condition?: string;
   /** A sentence on why the terms are uncertain. It makes the answer a Verify item. */
   verifyNote?: string;
+  /** True for a visa on arrival that is stamped at passport control, with no fee or application. */
+  isFreeStamp?: boolean;
   /** True for a restriction that a visa already held does not lift. */
   bindsVisaHolders?: boolean;
 }

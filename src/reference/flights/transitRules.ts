@@ -16,13 +16,13 @@ export const TRANSIT_EFFECTS = [
   'conditional',
   // Who is exempt from an `airsideDocument` rule.
   'airsideExemption',
-  // Who may pass border control for a short stopover without a visa.
+  // Who may pass border control without a visa, for a stopover of up to `maxHours`.
   'landsideExemption',
   // Only `airports` have airside connections.
   'airsideAirports',
   'note',
 ] as const;
-export type TransitEffect = (typeof TRANSIT_EFFECTS)[number];
+type TransitEffect = (typeof TRANSIT_EFFECTS)[number];
 
 export interface TransitRule {
   id: string;
