@@ -28,7 +28,9 @@ function getFigure({ entry: { label }, crossing }: PassportOption): string {
 }
 
 /** A Verify item often reads as good news, so its task words the alert. */
-function getAlert({ mainProblem }: Verdict): SectionSummary['alert'] {
+function getAlert({ mainProblem, airsideVisas }: Verdict): SectionSummary['alert'] {
+  // The Connections summary raises the alert for these.
+  if (mainProblem && airsideVisas.includes(mainProblem)) return undefined;
   if (mainProblem?.status !== 'verify') return mainProblem;
   const { title, reason } = mainProblem.task ?? mainProblem;
   return { status: 'verify', title, reason };

@@ -82,6 +82,13 @@ test('ticking an airside transit item settles it', () => {
   expect(getVerdict(tickNextTask(VIA_TORONTO_TRIP), context).badge.status).toBe('pass');
 });
 
+test('an airside transit item marks the tile without a second alert', () => {
+  expect(summarizeDocuments(VIA_TORONTO_TRIP, context)).toMatchObject({
+    status: 'warn',
+    alert: undefined,
+  });
+});
+
 test('ticking a renewal does not clear a fail', () => {
   const trip = tickNextTask(buildTrip({ destAirport: 'BKK', passports: SHORT_PASSPORTS }));
   expect(getVerdict(trip, context).badge.status).toBe('fail');
