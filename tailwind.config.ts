@@ -40,6 +40,8 @@ const config: Config = {
   darkMode: 'class',
   // Each weight is its own font family, because Android does not select custom fonts by weight.
   corePlugins: { fontWeight: false },
+  // Otherwise every element declares about 50 unused CSS variables, which slows style calculation.
+  experimental: { optimizeUniversalDefaults: true },
   theme: {
     colors: {
       transparent: 'transparent',

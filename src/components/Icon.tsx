@@ -1,5 +1,5 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { usePalette } from '../theme/ThemeProvider';
 import type { ColorName } from '../theme/tokens';
 
@@ -12,6 +12,10 @@ interface IconProps {
 }
 
 /** Decorative. The control or text beside an icon carries its meaning. */
-export function Icon({ name, size = 20, color = 'muted' }: IconProps): ReactElement {
+export const Icon = memo(function Icon({
+  name,
+  size = 20,
+  color = 'muted',
+}: IconProps): ReactElement {
   return <Ionicons aria-hidden name={name} size={size} color={usePalette()[color]} />;
-}
+});

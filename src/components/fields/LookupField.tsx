@@ -1,8 +1,8 @@
 import { useMemo, useRef, useState, type ReactElement } from 'react';
 import { FlatList, View, type TextInput } from 'react-native';
 import { Icon, type IconName } from '../Icon';
-import { useContentPadding } from '../layout/PageBody';
 import { Sheet } from '../layout/Sheet';
+import { useListProps } from '../layout/useListProps';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
 import type { FieldProps } from './FieldFrame';
@@ -65,7 +65,7 @@ function LookupSheet({
   const [query, setQuery] = useState('');
   const results = useMemo(() => search(query), [search, query]);
   const searchInput = useRef<TextInput>(null);
-  const padding = useContentPadding();
+  const listProps = useListProps();
 
   function selectResult(result: LookupResult | undefined): void {
     if (!result) return;
@@ -94,6 +94,7 @@ function LookupSheet({
         />
       </View>
       <FlatList
+        {...listProps}
         data={results}
         keyExtractor={({ code }) => code}
         renderItem={({ item }) => (
@@ -106,8 +107,6 @@ function LookupSheet({
         ListEmptyComponent={<Text className="py-6 text-center">{noResultsHint}</Text>}
         initialNumToRender={FIRST_SCREEN_ROW_COUNT}
         windowSize={3}
-        keyboardShouldPersistTaps="always"
-        contentContainerStyle={padding}
       />
     </Sheet>
   );

@@ -7,6 +7,7 @@ import { AddButton } from '../AddButton';
 import type { Action } from '../Button';
 import { IconButton } from '../IconButton';
 import { Text } from '../Text';
+import { AfterFirstFrame } from './AfterFirstFrame';
 import { PageBody, type PageBodyProps } from './PageBody';
 
 interface ScreenProps extends PageBodyProps {
@@ -45,7 +46,10 @@ export function Screen({
           </View>
           {headerAction}
         </View>
-        <PageBody {...bodyProps} clearance={addAction && SIZES.tabClearance} />
+        {/* The push animation starts with the first frame, and the body fills in while it runs. */}
+        <AfterFirstFrame>
+          <PageBody {...bodyProps} clearance={addAction && SIZES.tabClearance} />
+        </AfterFirstFrame>
       </KeyboardAvoidingView>
       {addAction && (
         <View className="absolute right-gutter" style={{ bottom: insets.bottom + SIZES.gutter }}>

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { FlatList, View } from 'react-native';
 import { EmptyState } from '../../components/EmptyState';
-import { useContentPadding } from '../../components/layout/PageBody';
 import { Screen } from '../../components/layout/Screen';
+import { useListProps } from '../../components/layout/useListProps';
 import { SectionHeading } from '../../components/SectionHeading';
 import { SECTION_ICONS } from '../../components/sectionIcons';
 import { ImportButton } from '../../flows/import/ImportButton';
@@ -23,7 +23,7 @@ const FIRST_SCREEN_ROW_COUNT = 3;
 export function ConnectionsScreen({ trip }: TripScreenProps): ReactElement {
   const rows = listConnectionRows(trip, getFlightCheck(trip, usePlanContext()));
   const { addLeg, editLeg, legSheet } = useLegEditor(trip);
-  const padding = useContentPadding();
+  const listProps = useListProps();
 
   function renderRow(row: ConnectionRow): ReactElement {
     switch (row.kind) {
@@ -41,6 +41,7 @@ export function ConnectionsScreen({ trip }: TripScreenProps): ReactElement {
   return (
     <Screen title={SECTION_TITLES.Connections} overline={trip.name} isScrollable={false}>
       <FlatList
+        {...listProps}
         data={rows}
         renderItem={({ item }) => <View className="pb-3">{renderRow(item)}</View>}
         ListHeaderComponent={<DateMismatchNotice trip={trip} />}
@@ -61,9 +62,6 @@ export function ConnectionsScreen({ trip }: TripScreenProps): ReactElement {
         }
         initialNumToRender={FIRST_SCREEN_ROW_COUNT}
         maxToRenderPerBatch={FIRST_SCREEN_ROW_COUNT}
-        windowSize={5}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={padding}
       />
       {legSheet}
     </Screen>

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { FlatList, View } from 'react-native';
 import { FindingCard } from '../../components/FindingCard';
-import { useContentPadding } from '../../components/layout/PageBody';
 import { Screen } from '../../components/layout/Screen';
+import { useListProps } from '../../components/layout/useListProps';
 import { Text } from '../../components/Text';
 import { SECTION_TITLES } from '../../model/section';
 import { planDocuments } from '../../planning/documents/documentPlan';
@@ -21,7 +21,7 @@ export function DocumentsScreen({ trip }: TripScreenProps): ReactElement {
   const context = usePlanContext();
   const { kind, borders, tripFindings } = planDocuments(trip, context);
   const verdict = getVerdict(trip, context);
-  const padding = useContentPadding();
+  const listProps = useListProps();
   const hasSeveralBorders = borders.length > 1;
   const problemBorder = borders.find(({ selected }) => selected.passportStatus !== 'pass');
   const otherFindings = [...verdict.certificates, ...tripFindings];
@@ -29,6 +29,7 @@ export function DocumentsScreen({ trip }: TripScreenProps): ReactElement {
   return (
     <Screen title={SECTION_TITLES.Documents} overline={trip.name} isScrollable={false}>
       <FlatList
+        {...listProps}
         data={borders}
         keyExtractor={({ border }) => border.area}
         ListHeaderComponent={<VerdictCard trip={trip} verdict={verdict} />}
@@ -63,7 +64,6 @@ export function DocumentsScreen({ trip }: TripScreenProps): ReactElement {
           </View>
         }
         initialNumToRender={FIRST_SCREEN_BORDER_COUNT}
-        contentContainerStyle={padding}
       />
     </Screen>
   );

@@ -2,8 +2,8 @@ import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
 import { FlatList, View, type ListRenderItemInfo } from 'react-native';
 import { Button } from '../../components/Button';
 import { RowCard } from '../../components/Card';
-import { useContentPadding } from '../../components/layout/PageBody';
 import { Screen } from '../../components/layout/Screen';
+import { useListProps } from '../../components/layout/useListProps';
 import { ListRow } from '../../components/ListRow';
 import { SectionHeading } from '../../components/SectionHeading';
 import { Text } from '../../components/Text';
@@ -29,7 +29,7 @@ function renderBlock({ item }: ListRenderItemInfo<PreviewBlock>): ReactElement {
 export function ExportScreen({ trip }: TripScreenProps): ReactElement {
   const context = usePlanContext();
   const units = useUnits();
-  const padding = useContentPadding();
+  const listProps = useListProps();
   // Not stored, so that every export starts private.
   const [options, setOptions] = useState(DEFAULT_EXPORT_OPTIONS);
   const { isExporting, sharePdf, shareCalendar } = useExportActions(trip, options);
@@ -58,11 +58,10 @@ export function ExportScreen({ trip }: TripScreenProps): ReactElement {
       }
     >
       <FlatList
+        {...listProps}
         data={blocks}
         renderItem={renderBlock}
         initialNumToRender={FIRST_SCREEN_BLOCK_COUNT}
-        windowSize={5}
-        contentContainerStyle={padding}
         ListHeaderComponent={
           <View className="gap-3 pb-3">
             <ExportSettings options={options} onChange={setOptions} />

@@ -3,8 +3,8 @@ import { useState, type ReactElement } from 'react';
 import { FlatList, View } from 'react-native';
 import { AddTile } from '../../components/AddTile';
 import { FindingCard } from '../../components/FindingCard';
-import { useContentPadding } from '../../components/layout/PageBody';
 import { Screen } from '../../components/layout/Screen';
+import { useListProps } from '../../components/layout/useListProps';
 import { Notice } from '../../components/Notice';
 import { SectionHeading } from '../../components/SectionHeading';
 import { TaskRow } from '../../components/TaskRow';
@@ -64,7 +64,7 @@ function TripLengthNotice({ trip }: TripScreenProps): ReactElement {
 export function HealthScreen({ trip }: TripScreenProps): ReactElement {
   const context = usePlanContext();
   const updateTrip = useUpdateTrip(trip.id);
-  const padding = useContentPadding();
+  const listProps = useListProps();
   const [isEditingPolicy, setIsEditingPolicy] = useState(false);
   const { editItem, sheetProps } = useListEditor<Medication>({
     items: trip.medications,
@@ -128,12 +128,10 @@ export function HealthScreen({ trip }: TripScreenProps): ReactElement {
   return (
     <Screen title={SECTION_TITLES.Health} overline={trip.name} isScrollable={false}>
       <FlatList
+        {...listProps}
         data={rows}
         renderItem={({ item }) => <View className="pb-3">{item}</View>}
         initialNumToRender={INITIAL_ROW_COUNT}
-        maxToRenderPerBatch={4}
-        windowSize={5}
-        contentContainerStyle={padding}
       />
       {isEditingPolicy && <PolicySheet trip={trip} onClose={() => setIsEditingPolicy(false)} />}
       {sheetProps && <MedicationSheet trip={trip} {...sheetProps} />}

@@ -3,8 +3,8 @@ import { FlatList, View } from 'react-native';
 import { AddTile } from '../../components/AddTile';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
-import { useContentPadding } from '../../components/layout/PageBody';
 import { Screen } from '../../components/layout/Screen';
+import { useListProps } from '../../components/layout/useListProps';
 import { SECTION_ICONS } from '../../components/sectionIcons';
 import { ImportButton } from '../../flows/import/ImportButton';
 import { useLegEditor } from '../../flows/leg/useLegEditor';
@@ -22,7 +22,7 @@ const FIRST_SCREEN_ROW_COUNT = 4;
 
 export function ItineraryScreen({ trip }: TripScreenProps): ReactElement {
   const today = useToday();
-  const padding = useContentPadding(SIZES.tabClearance);
+  const listProps = useListProps({ clearance: SIZES.tabClearance });
   const { addLeg, editLeg, legSheet } = useLegEditor(trip);
   const { addBooking, editBooking, bookingSheet } = useBookingEditor(trip);
   const [showsEarlier, setShowsEarlier] = useState(false);
@@ -40,6 +40,7 @@ export function ItineraryScreen({ trip }: TripScreenProps): ReactElement {
       addAction={entryCount > 0 ? addAction : undefined}
     >
       <FlatList
+        {...listProps}
         data={rows}
         keyExtractor={({ entry }) => entry.id}
         renderItem={({ item }) => (
@@ -47,10 +48,7 @@ export function ItineraryScreen({ trip }: TripScreenProps): ReactElement {
         )}
         initialNumToRender={FIRST_SCREEN_ROW_COUNT}
         maxToRenderPerBatch={FIRST_SCREEN_ROW_COUNT}
-        windowSize={7}
         // The import sheet is rendered inside this list.
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={padding}
         ListHeaderComponent={
           <View className="pb-1">
             {entryCount === 0 && (

@@ -2,35 +2,23 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 import { Button } from '../../components/Button';
-import { Grid } from '../../components/Grid';
 import { IconButton } from '../../components/IconButton';
+import { AfterFirstFrame } from '../../components/layout/AfterFirstFrame';
 import { useContentPadding } from '../../components/layout/PageBody';
 import { SkyHeader, SkyPage } from '../../components/layout/SkyHeader';
-import { Notice } from '../../components/Notice';
-import { SECTION_ICONS } from '../../components/sectionIcons';
 import { Text } from '../../components/Text';
-import { Tile } from '../../components/Tile';
 import { listTripFigures } from '../../components/tripFigures';
-import { SECTION_TITLES, SECTIONS, type Section } from '../../model/section';
-import { findMostUrgentAlert, summarizePlan } from '../../planning/overview/sectionSummaries';
-import { formatTripDates, getTripPhase } from '../../planning/route/tripDates';
+import { formatTripDates } from '../../planning/route/tripDates';
 import { getCityName } from '../../reference/places/airports';
 import { getCountryName } from '../../reference/places/countries';
 import type { TripScreenProps } from '../../routes';
 import { usePlanContext } from '../../store/planContext';
-import { useAskSummary } from './useAskSummary';
+import { SectionTiles } from './SectionTiles';
 
 export function OverviewScreen({ trip }: TripScreenProps): ReactElement {
   const navigation = useNavigation();
   const context = usePlanContext();
   const padding = useContentPadding();
-  const summaries = { ...summarizePlan(trip, context), Ask: useAskSummary(trip.id) };
-  const alert =
-    getTripPhase(trip, context.today) === 'past' ? undefined : findMostUrgentAlert(summaries);
-
-  function openSection(section: Section): void {
-    navigation.navigate(section, { tripId: trip.id });
-  }
 
   return (
     <SkyPage>
@@ -66,33 +54,9 @@ export function OverviewScreen({ trip }: TripScreenProps): ReactElement {
               onPress={() => navigation.navigate('TripEditor', { tripId: trip.id })}
             />
           </View>
-          {alert && (
-            <Notice
-              status={alert.status}
-              title={alert.title}
-              reason={alert.reason}
-              action={{
-                label: `Open ${SECTION_TITLES[alert.section]}`,
-                onPress: () => openSection(alert.section),
-              }}
-            />
-          )}
-          <Grid>
-            {SECTIONS.map((section) => {
-              const { figure, caption, status, badge } = summaries[section];
-              return (
-                <Tile
-                  key={section}
-                  eyebrow={SECTION_TITLES[section]}
-                  icon={SECTION_ICONS[section]}
-                  figure={figure}
-                  caption={caption}
-                  badge={{ status, label: badge }}
-                  onPress={() => openSection(section)}
-                />
-              );
-            })}
-          </Grid>
+          <AfterFirstFrame>
+            <SectionTiles trip={trip} />
+          </AfterFirstFrame>
         </View>
       </ScrollView>
     </SkyPage>

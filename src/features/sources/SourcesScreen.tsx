@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { FlatList, View } from 'react-native';
 import { RowCard } from '../../components/Card';
-import { useContentPadding } from '../../components/layout/PageBody';
 import { Screen } from '../../components/layout/Screen';
+import { useListProps } from '../../components/layout/useListProps';
 import { ListRow } from '../../components/ListRow';
 import { Notice } from '../../components/Notice';
 import { openLink } from '../../components/openLink';
@@ -47,15 +47,15 @@ function renderCredit({ item }: { item: CreditRecord }): ReactElement {
 }
 
 export function SourcesScreen(): ReactElement {
-  const padding = useContentPadding();
+  const listProps = useListProps();
   return (
     <Screen title="Sources" overline={`Data version ${DATA_VERSION}`} isScrollable={false}>
       <FlatList
+        {...listProps}
         data={listCredits()}
         keyExtractor={({ title }) => title}
         renderItem={renderCredit}
         initialNumToRender={3}
-        contentContainerStyle={padding}
         ListHeaderComponent={
           <Notice
             status="info"

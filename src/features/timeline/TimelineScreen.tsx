@@ -1,9 +1,9 @@
 import { useRoute, type RouteProp } from '@react-navigation/native';
 import { useCallback, useState, type ReactElement } from 'react';
 import { ScrollView, SectionList } from 'react-native';
-import { useContentPadding } from '../../components/layout/PageBody';
 import { Screen } from '../../components/layout/Screen';
 import { Sheet } from '../../components/layout/Sheet';
+import { useListProps } from '../../components/layout/useListProps';
 import { RailItem } from '../../components/Rail';
 import { ReminderNotice } from '../../flows/reminders/ReminderNotice';
 import { useReminderAccess } from '../../flows/reminders/useReminderAccess';
@@ -43,7 +43,7 @@ export function TimelineScreen({ trip }: TripScreenProps): ReactElement {
   const { reminders } = useServices();
   const context = usePlanContext();
   const now = useNow();
-  const padding = useContentPadding(SIZES.tabClearance);
+  const listProps = useListProps({ clearance: SIZES.tabClearance });
   const timeline = buildTimeline(trip, context);
   const groups = groupByMilestone(timeline);
   const tappedTask = timeline.find(({ id }) => id === params.taskId);
@@ -88,6 +88,7 @@ export function TimelineScreen({ trip }: TripScreenProps): ReactElement {
         <ReminderNotice {...access} className="px-gutter pb-2" />
       </ScrollView>
       <SectionList
+        {...listProps}
         sections={groups.map((group) => ({
           ...group,
           key: group.milestone,
@@ -116,9 +117,6 @@ export function TimelineScreen({ trip }: TripScreenProps): ReactElement {
         ListFooterComponent={<UnlistedTasksCard trip={trip} />}
         stickySectionHeadersEnabled={false}
         initialNumToRender={8}
-        maxToRenderPerBatch={4}
-        windowSize={5}
-        contentContainerStyle={padding}
       />
       {tappedTask && (
         <Sheet title={MILESTONE_LABELS[tappedTask.milestone]} onClose={actions.closeTappedTask}>

@@ -3,8 +3,8 @@ import { useState, type ReactElement } from 'react';
 import { SectionList, View } from 'react-native';
 import { EmptyState } from '../../components/EmptyState';
 import { FoldingHeader } from '../../components/FoldingCard';
-import { useContentPadding } from '../../components/layout/PageBody';
 import { SkyPage } from '../../components/layout/SkyHeader';
+import { useListProps } from '../../components/layout/useListProps';
 import { formatRelativeDay, formatWeekdayDate } from '../../model/dateFormat';
 import type { Status } from '../../model/finding';
 import { capitalizeFirst, formatCount } from '../../model/text';
@@ -76,7 +76,7 @@ function EmptyAgenda(): ReactElement {
 }
 
 export function TodayScreen(): ReactElement {
-  const { paddingBottom } = useContentPadding(SIZES.tabClearance);
+  const listProps = useListProps({ clearance: SIZES.tabClearance, isFullWidth: true });
   const [expandedByKey, setExpandedByKey] = useState<Record<string, boolean>>({});
   const sections = listAgendaGroups(usePlanContext()).map(
     ({ key, header, tasks, isInitiallyExpanded }) => {
@@ -88,6 +88,7 @@ export function TodayScreen(): ReactElement {
   return (
     <SkyPage>
       <SectionList
+        {...listProps}
         sections={sections}
         keyExtractor={({ tripId, id }) => `${tripId}/${id}`}
         renderSectionHeader={({ section: { key, header, isExpanded } }) => (
@@ -108,9 +109,6 @@ export function TodayScreen(): ReactElement {
         ListEmptyComponent={EmptyAgenda}
         stickySectionHeadersEnabled={false}
         initialNumToRender={8}
-        maxToRenderPerBatch={4}
-        windowSize={5}
-        contentContainerStyle={{ paddingBottom }}
       />
     </SkyPage>
   );

@@ -3,8 +3,8 @@ import { useState, type ReactElement } from 'react';
 import { FlatList, View } from 'react-native';
 import { RadioChips } from '../../components/Chips';
 import { EmptyState } from '../../components/EmptyState';
-import { useContentPadding } from '../../components/layout/PageBody';
 import { SkyPage } from '../../components/layout/SkyHeader';
+import { useListProps } from '../../components/layout/useListProps';
 import { groupBy } from '../../model/collections';
 import type { Trip } from '../../model/trip';
 import { getTripPhase } from '../../planning/route/tripDates';
@@ -23,7 +23,7 @@ export function TripsScreen(): ReactElement {
   const navigation = useNavigation();
   const { savedTrips, today } = usePlanContext();
   const isStoreLoaded = useIsStoreLoaded();
-  const { paddingBottom } = useContentPadding(SIZES.tabClearance);
+  const listProps = useListProps({ clearance: SIZES.tabClearance, isFullWidth: true });
   const [group, setGroup] = useState<TripGroup>('upcoming');
   const [menuTrip, setMenuTrip] = useState<Trip>();
 
@@ -57,12 +57,11 @@ export function TripsScreen(): ReactElement {
   return (
     <SkyPage>
       <FlatList
+        {...listProps}
         data={group === 'past' ? pastTrips : upcomingTrips}
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => <TripCard trip={item} onOpenMenu={setMenuTrip} />}
         initialNumToRender={4}
-        windowSize={5}
-        contentContainerStyle={{ paddingBottom }}
         ListHeaderComponent={
           <>
             <TripsHeader nextTrip={upcomingTrips[0]} />

@@ -7,7 +7,8 @@ import {
 } from 'react';
 import { FlatList, View } from 'react-native';
 import { Button } from '../../components/Button';
-import { PageBody, useContentPadding } from '../../components/layout/PageBody';
+import { PageBody } from '../../components/layout/PageBody';
+import { useListProps } from '../../components/layout/useListProps';
 import { Text } from '../../components/Text';
 import { removeById, upsertById } from '../../model/collections';
 import { formatCount, formatList } from '../../model/text';
@@ -43,7 +44,7 @@ export function describeEntries({ legs, bookings }: TripEntries): string {
 
 export function ReviewStep({ trip, items, onChangeItems, onSave }: ReviewStepProps): ReactElement {
   const [editedItem, setEditedItem] = useState<ReviewItem>();
-  const padding = useContentPadding();
+  const listProps = useListProps();
   const entries = listCompleteEntries(items);
   const previewTrip = { ...trip, ...mergeEntries(trip, entries) };
   const incompleteItem = items.find((item) => listMissingFields(item).length > 0);
@@ -81,6 +82,7 @@ export function ReviewStep({ trip, items, onChangeItems, onSave }: ReviewStepPro
       }
     >
       <FlatList
+        {...listProps}
         data={items}
         keyExtractor={({ id }) => id}
         ListHeaderComponent={
@@ -94,8 +96,6 @@ export function ReviewStep({ trip, items, onChangeItems, onSave }: ReviewStepPro
           </View>
         )}
         initialNumToRender={FIRST_SCREEN_ITEM_COUNT}
-        windowSize={5}
-        contentContainerStyle={padding}
       />
       {editedItem && 'leg' in editedItem && (
         <LegSheet

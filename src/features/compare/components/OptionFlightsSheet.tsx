@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { FlatList, View } from 'react-native';
 import { Button } from '../../../components/Button';
 import { Icon } from '../../../components/Icon';
-import { useContentPadding } from '../../../components/layout/PageBody';
 import { Sheet } from '../../../components/layout/Sheet';
+import { useListProps } from '../../../components/layout/useListProps';
 import { StatusBadge } from '../../../components/StatusBadge';
 import { Text } from '../../../components/Text';
 import { ImportButton } from '../../../flows/import/ImportButton';
@@ -54,7 +54,7 @@ export function OptionFlightsSheet({
   onClose,
 }: OptionFlightsSheetProps): ReactElement {
   const { addLeg, editLeg, legSheet } = useLegEditor(trip, option.id);
-  const padding = useContentPadding();
+  const listProps = useListProps();
   return (
     <Sheet
       title={option.label}
@@ -63,6 +63,7 @@ export function OptionFlightsSheet({
       footer={<Button isLarge label="Back to the comparison" onPress={onClose} />}
     >
       <FlatList
+        {...listProps}
         data={check.journeys.flatMap(({ legs }) => legs)}
         keyExtractor={({ leg }) => leg.id}
         renderItem={({ item }) => (
@@ -78,9 +79,6 @@ export function OptionFlightsSheet({
           </View>
         }
         initialNumToRender={FIRST_SCREEN_LEG_COUNT}
-        windowSize={5}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={padding}
       />
       {legSheet}
     </Sheet>

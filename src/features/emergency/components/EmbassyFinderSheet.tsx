@@ -1,8 +1,8 @@
 import { useState, type PropsWithChildren, type ReactElement } from 'react';
 import { FlatList, View } from 'react-native';
 import { CountryField } from '../../../components/fields/CountryField';
-import { useContentPadding } from '../../../components/layout/PageBody';
 import { Sheet } from '../../../components/layout/Sheet';
+import { useListProps } from '../../../components/layout/useListProps';
 import { Notice } from '../../../components/Notice';
 import { Text } from '../../../components/Text';
 import { isOwnCountry, listEmbassies, type Embassy } from '../../../planning/emergency/embassies';
@@ -27,7 +27,7 @@ export function EmbassyFinderSheet({
   children,
 }: EmbassyFinderSheetProps): ReactElement {
   const [nationality, setNationality] = useState(initialNationality);
-  const padding = useContentPadding();
+  const listProps = useListProps();
   const { countryCode, airport } = location;
   const isCitizen = isOwnCountry(nationality, countryCode);
   return (
@@ -40,6 +40,7 @@ export function EmbassyFinderSheet({
         <CountryField label="Nationality" value={nationality} onChange={setNationality} />
       </View>
       <FlatList
+        {...listProps}
         data={listEmbassies(nationality, location)}
         renderItem={({ item }) => (
           <View className="pt-3">
@@ -47,7 +48,6 @@ export function EmbassyFinderSheet({
           </View>
         )}
         initialNumToRender={3}
-        contentContainerStyle={padding}
         ListHeaderComponent={
           <Text variant="caption">
             Nearest first. Offices move and close, and some are missing, so confirm before you go.

@@ -1,7 +1,7 @@
 import { useCallback, useMemo, type ReactElement } from 'react';
 import { Gesture } from 'react-native-gesture-handler';
 import ReorderableList, { type ReorderableListReorderEvent } from 'react-native-reorderable-list';
-import { useContentPadding } from '../../../components/layout/PageBody';
+import { useListProps } from '../../../components/layout/useListProps';
 import { Text } from '../../../components/Text';
 import { CATEGORY_LABELS } from '../../../model/packing';
 import type { BagLoad } from '../../../planning/packing/bagWeights';
@@ -50,7 +50,7 @@ export function ItemList({
 }: ItemListProps): ReactElement {
   const updateTrip = useUpdateTrip(tripId);
   const units = useUnits();
-  const padding = useContentPadding(SIZES.tabClearance);
+  const listProps = useListProps({ clearance: SIZES.tabClearance });
   const rows = useMemo(() => buildRows(load, foldedKeys), [load, foldedKeys]);
   // Vertical only, which leaves sideways swipes to the weather chart and the back gesture.
   const panGesture = useMemo(
@@ -93,6 +93,7 @@ export function ItemList({
 
   return (
     <ReorderableList
+      {...listProps}
       data={rows}
       keyExtractor={getRowKey}
       renderItem={renderRow}
@@ -101,7 +102,6 @@ export function ItemList({
       ListHeaderComponent={header}
       ListEmptyComponent={EmptyBag}
       ListFooterComponent={footer}
-      contentContainerStyle={padding}
       initialNumToRender={5}
       windowSize={3}
     />
