@@ -44,10 +44,7 @@ function listAgendaGroups(context: PlanContext): AgendaGroup[] {
       badge: { status: 'fail', label: formatCount(lateTasks.length, 'task') },
     },
     tasks: lateTasks,
-    // After departure day, unticked preparation must not push today's tasks out of view.
-    isInitiallyExpanded: listCurrentTrips(context).every(
-      ({ departDate }) => departDate >= context.today,
-    ),
+    isInitiallyExpanded: true,
   };
   return lateTasks.length > 0 ? [lateGroup, ...dateGroups] : dateGroups;
 }

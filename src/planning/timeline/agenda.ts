@@ -46,6 +46,7 @@ export const buildAgenda = memoizeByIdentity((context: PlanContext): Agenda => {
         tripName: trip.name,
       })),
     )
+    .filter(({ isExpired }) => !isExpired)
     .sort((left, right) => compareStrings(left.date, right.date));
   const comingTasks = tasks.filter(({ date, done, isLate }) => date >= today || !(done || isLate));
   const weekTasks = comingTasks.filter(({ date }) => date < nextWeekStart);

@@ -188,3 +188,11 @@ describe('summarizeTimeline', () => {
     expect(summarizeTimeline(tickedTrip, context).status).toBe('pass');
   });
 });
+
+test('preparation is no longer late after departure day', () => {
+  const timeline = buildTimeline(buildTrip(), buildContext({ today: '2027-06-15' }));
+
+  const lateMilestones = timeline.filter(({ isLate }) => isLate).map(({ milestone }) => milestone);
+
+  expect(new Set(lateMilestones)).toEqual(new Set(['arrival']));
+});

@@ -5,14 +5,21 @@ import type { Trip } from '../../model/trip';
 import { memoizePlan, type PlanContext } from '../context';
 import { getTripPhase } from '../route/tripDates';
 import { getEquivalentContext, listGeneratedTasks } from './generatedTasks';
-import { findMilestoneForDate, getMilestoneDates, listMilestones } from './milestones';
+import {
+  findMilestoneForDate,
+  getMilestoneDates,
+  isBeforeDeparture,
+  listMilestones,
+} from './milestones';
 import { findStoredTask, getTaskState, type TaskState } from './taskState';
 
 export interface TimelineTask extends TaskDraft, TaskState {
   source: Task['source'];
   /** `dueDate` when the task has one, otherwise the date of its milestone. */
   date: IsoDate;
-  /** Open and overdue. A trip that has ended has no late tasks. */
+  /** Too late to do: preparation after departure day, or any task after the trip. */
+  isExpired: boolean;
+  /** Open, overdue and not expired. */
   isLate: boolean;
   /** The task's own switch or, until that is set, the trip's. */
   remind: boolean;
@@ -46,16 +53,19 @@ function compareTasks(left: TimelineTask, right: TimelineTask): number {
 const resolveTasks = memoizePlan((trip, context): TimelineTask[] => {
   const milestoneDates = getMilestoneDates(trip);
   const hasEnded = getTripPhase(trip, context.today) === 'past';
+  const hasDeparted = context.today > trip.departDate;
   return [...listGeneratedTasks(trip, context), ...listUserTasks(trip)]
     .map((draft): TimelineTask => {
       const state = getTaskState(trip, draft);
       const { source = 'auto', remind = trip.remindAll } = findStoredTask(trip, draft.id) ?? {};
       const date = draft.dueDate ?? milestoneDates[draft.milestone];
+      const isExpired = hasEnded || (hasDeparted && isBeforeDeparture(draft.milestone));
       return {
         ...draft,
         ...state,
         date,
-        isLate: !state.done && !hasEnded && isOverdue(draft, date, context.today),
+        isExpired,
+        isLate: !state.done && !isExpired && isOverdue(draft, date, context.today),
         source,
         remind,
       };
