@@ -3,6 +3,7 @@ import { FlatList, View } from 'react-native';
 import { FindingCard } from '../../components/FindingCard';
 import { Screen } from '../../components/layout/Screen';
 import { useListProps } from '../../components/layout/useListProps';
+import { TaskGroup } from '../../components/TaskGroup';
 import { Text } from '../../components/Text';
 import { SECTION_TITLES } from '../../model/section';
 import { planDocuments } from '../../planning/documents/documentPlan';
@@ -11,7 +12,6 @@ import { getVerdict } from '../../planning/documents/verdict';
 import type { TripScreenProps } from '../../routes';
 import { usePlanContext } from '../../store/planContext';
 import { BorderDetails, FoldingBorder } from './components/BorderDetails';
-import { DocumentTasks } from './components/DocumentTasks';
 import { PermitsSection } from './components/PermitsSection';
 import { VerdictCard } from './components/VerdictCard';
 
@@ -24,7 +24,7 @@ export function DocumentsScreen({ trip }: TripScreenProps): ReactElement {
   const listProps = useListProps();
   const hasSeveralBorders = borders.length > 1;
   const problemBorder = borders.find(({ selected }) => selected.passportStatus !== 'pass');
-  const otherFindings = [...verdict.certificates, ...tripFindings];
+  const otherFindings = [...verdict.airsideVisas, ...verdict.certificates, ...tripFindings];
 
   return (
     <Screen title={SECTION_TITLES.Documents} overline={trip.name} isScrollable={false}>
@@ -47,7 +47,7 @@ export function DocumentsScreen({ trip }: TripScreenProps): ReactElement {
             {otherFindings.map((finding) => (
               <FindingCard key={finding.id} finding={finding} />
             ))}
-            <DocumentTasks
+            <TaskGroup
               trip={trip}
               title={hasSeveralBorders ? 'For the whole trip' : 'To do and verify'}
               tasks={hasSeveralBorders ? collectTasks(otherFindings) : verdict.tasks}

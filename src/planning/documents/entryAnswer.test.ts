@@ -114,9 +114,9 @@ test('an open jaw that may exceed the waiver is a Verify item and not a visa', (
   });
 });
 
-test('free movement passes and still shows that the age of its source is unknown', () => {
+test('free movement is a Verify item, because the age of its source is unknown', () => {
   expect(getEntry('DE', 'MAD').finding).toMatchObject({
-    status: 'pass',
+    status: 'verify',
     citation: { isAgeUnknown: true },
   });
 });

@@ -232,8 +232,6 @@ function addProvenance(content: Omit<Finding, 'origin' | 'citation'>, crossing: 
   const exemption = permit ? undefined : findStopoverExemption(crossing);
   const citation = exemption?.citation ?? requirement.citation;
   if (!citation) return { ...content, origin: 'entered' };
-  // Free movement is a standing legal right, so the source's age is shown but raises no Verify item.
-  if (hasRightOfEntry(requirement.category)) return { ...content, origin: 'rule', citation };
   return createRuleFinding(content, citation, today);
 }
 

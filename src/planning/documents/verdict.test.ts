@@ -61,7 +61,7 @@ test.each([
   ],
   [
     'Your passport passes our checks, and you have free movement in Spain.',
-    'pass',
+    'verify',
     { destAirport: 'MAD', passports: buildPassports('IE') },
   ],
   ['A one-way ticket may not get you into Japan.', 'warn', { type: 'oneWay' }],
@@ -115,7 +115,7 @@ test.each([
   ['IN', 'CDG', 'Visa', 'warn'],
   ['NG', 'JFK', 'Restricted', 'fail'],
   ['GB', 'EDI', 'Photo ID', undefined],
-  ['IE', 'MAD', 'No visa', undefined],
+  ['IE', 'MAD', 'No visa', 'verify'],
 ])('the tile for %s to %s shows %s', (nationality, destAirport, figure, alertStatus) => {
   const summary = summarizeDocuments(
     buildTrip({ destAirport, passports: buildPassports(nationality) }),

@@ -64,7 +64,11 @@ function listBorderDocuments({ border, selected, proofs }: BorderPlan): Document
       reason: `${entry.finding.title}.`,
       note: 'If it is electronic, take the confirmation.',
     });
-  } else if (crossing.requirement.category === 'visaOnArrival' && !crossing.permit) {
+  } else if (
+    crossing.requirement.category === 'visaOnArrival' &&
+    !crossing.requirement.isFreeStamp &&
+    !crossing.permit
+  ) {
     documents.push({
       id: `visa-on-arrival:${border.area}`,
       name: `Visa fee and photos for ${border.nameInSentence}`,

@@ -4,15 +4,16 @@ import { RowCard } from '../../../components/Card';
 import { FindingCard } from '../../../components/FindingCard';
 import { FoldingHeader } from '../../../components/FoldingCard';
 import { ProgressBar } from '../../../components/ProgressBar';
+import { TaskGroup } from '../../../components/TaskGroup';
 import { formatDate, formatDateRange } from '../../../model/dateFormat';
 import type { Trip } from '../../../model/trip';
 import type { BorderPlan } from '../../../planning/documents/borderPlan';
 import type { Border } from '../../../planning/documents/borders';
+import { getEntryFinding } from '../../../planning/documents/findings';
 import { SCHENGEN_ALLOWANCE_DAYS } from '../../../planning/documents/schengenDays';
 import { collectTasks } from '../../../planning/documents/tasks';
 import { getBorderBadge } from '../../../planning/documents/verdict';
 import { getPassportName } from '../../../reference/entry/nationalities';
-import { DocumentTasks } from './DocumentTasks';
 import { FactList } from './FactList';
 import { FindingGroup } from './FindingGroup';
 import { PassportChoice } from './PassportChoice';
@@ -35,7 +36,7 @@ export function BorderDetails({ trip, plan }: BorderProps): ReactElement {
         detail={`Expiry ${formatDate(passport.expiryDate)}`}
         findings={passportFindings}
       />
-      <FindingCard finding={entry.finding}>
+      <FindingCard finding={getEntryFinding(trip, entry)}>
         {entry.facts.length > 0 && (
           <FactList facts={[{ label: 'Entry', value: entry.label }, ...entry.facts]} />
         )}
@@ -86,7 +87,7 @@ export function FoldingBorder({
       {isExpanded && (
         <View className="mb-2 gap-3 border-l-2 border-track pl-2">
           <BorderDetails trip={trip} plan={plan} />
-          <DocumentTasks
+          <TaskGroup
             trip={trip}
             title={`For ${border.nameInSentence}`}
             tasks={collectTasks(findings)}
