@@ -2,28 +2,20 @@ import type { Page } from '@playwright/test';
 import { buildTrip } from '../../dev/samples/builders';
 import { buildOpenJawTrip } from '../../dev/samples/sampleTrips';
 import { SECTION_TITLES, SECTIONS } from '../../src/model/section';
-import { expect, getButton, getVisibleText, openApp, openSection, test } from './support/app';
+import {
+  expect,
+  getButton,
+  getVisibleText,
+  openApp,
+  openSection,
+  readSettledScreen,
+  test,
+} from './support/app';
 
 async function renameOpenTrip(page: Page, name: string) {
   await getButton(page, 'Edit trip').click();
   await page.getByLabel('Trip name').fill(name);
   await getButton(page, 'Save trip').click();
-}
-
-/** Waits until virtualized lists have stopped adding rows. */
-async function readSettledScreen(page: Page) {
-  let snapshot = '';
-  await expect
-    .poll(
-      async () => {
-        const previousSnapshot = snapshot;
-        snapshot = await page.getByRole('main').ariaSnapshot();
-        return snapshot === previousSnapshot;
-      },
-      { intervals: [700] },
-    )
-    .toBe(true);
-  return snapshot;
 }
 
 async function readEveryScreen(page: Page, tripId: string) {

@@ -91,3 +91,20 @@ export async function createTripInEditor(
   await getButton(page, 'Save trip').click();
   await expect(getButton(page, 'Edit trip')).toBeVisible();
 }
+
+/** Waits until virtualized lists have stopped adding rows. */
+export async function readSettledScreen(page: Page) {
+  await page.getByRole('heading').first().waitFor();
+  let snapshot = '';
+  await expect
+    .poll(
+      async () => {
+        const previousSnapshot = snapshot;
+        snapshot = await page.locator('body').ariaSnapshot();
+        return snapshot === previousSnapshot;
+      },
+      { intervals: [700] },
+    )
+    .toBe(true);
+  return snapshot;
+}
