@@ -1,4 +1,5 @@
 // Plugin and asset paths in the root config are relative, so only these fields are reused.
-const { name, slug, scheme, platforms, userInterfaceStyle } = require('../app.json').expo;
+const { name, slug, scheme, platforms, orientation, userInterfaceStyle } =
+  require('../app.json').expo;
 
-module.exports = { name, slug, scheme, platforms, userInterfaceStyle };
+module.exports = { name, slug, scheme, platforms, orientation, userInterfaceStyle };

@@ -3,6 +3,7 @@ import { createElement } from 'react';
 import { createApiClient } from '../api/client';
 import { App } from '../src/App';
 import { systemClock } from '../src/services/clock';
+import { createDeviceReminders } from '../src/services/deviceReminders';
 import { deviceStorage } from '../src/services/deviceStorage';
 import type { Services } from '../src/services/services';
 import { createDevReminders } from './reminders/devReminders';
@@ -14,7 +15,7 @@ const hasSampleTrips = process.env.EXPO_PUBLIC_SAMPLE_TRIPS === 'true';
 const services: Services = {
   clock: systemClock,
   storage: hasSampleTrips ? addSampleTrips(deviceStorage) : deviceStorage,
-  reminders: createDevReminders(),
+  reminders: createDeviceReminders() ?? createDevReminders(),
   remote: apiUrl ? createApiClient(apiUrl) : undefined,
 };
 

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import type { Status } from '../model/finding';
+import { joinPhrases } from '../model/text';
 import type { Choice } from './Chips';
 import { Grid } from './Grid';
 import { Icon, type IconName } from './Icon';
@@ -36,9 +37,7 @@ export function ChoiceCards<Value extends string>({
             <Touchable
               key={choice.value}
               role="radio"
-              label={[choice.label, choice.description, choice.badge?.label]
-                .filter(Boolean)
-                .join(', ')}
+              label={joinPhrases([choice.label, choice.description, choice.badge?.label])}
               aria-checked={isSelected}
               onPress={() => onChange(choice.value)}
               className={`grow gap-1 rounded-card border-2 bg-card p-3 ${isSelected ? 'border-info' : 'border-edge'}`}

@@ -32,6 +32,7 @@ export function FoldingHeader({
   return (
     <Touchable
       label={badge ? `${title}, ${badge.label}` : title}
+      accessibilityHint={detail}
       aria-expanded={isExpanded}
       onPress={onToggle}
       className="flex-row items-center gap-3 px-4 py-3.5"

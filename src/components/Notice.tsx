@@ -1,5 +1,5 @@
-import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { useEffect, type ReactElement } from 'react';
+import { AccessibilityInfo, View } from 'react-native';
 import type { Status } from '../model/finding';
 import type { Action } from './Button';
 import { Icon, type IconName } from './Icon';
@@ -17,6 +17,12 @@ interface NoticeProps {
 
 export function Notice({ status, title, reason, icon, action }: NoticeProps): ReactElement {
   const style = STATUS_STYLES[status];
+
+  // `role="status"` creates a live region only in a browser.
+  useEffect(() => {
+    if (status === 'fail') AccessibilityInfo.announceForAccessibility(title);
+  }, [status, title]);
+
   return (
     <View role="status" className={`flex-row gap-3 rounded-notice p-3 ${style.fillClass}`}>
       <Icon name={icon ?? style.icon} color={style.tone} />

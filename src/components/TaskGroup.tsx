@@ -2,8 +2,10 @@ import type { ReactElement } from 'react';
 import type { TaskDraft } from '../model/task';
 import type { Trip } from '../model/trip';
 import { getTaskState } from '../planning/timeline/taskState';
+import { FoldingCard } from './FoldingCard';
+import { IconButton } from './IconButton';
+import { openLink } from './openLink';
 import { TaskRow } from './TaskRow';
-import { TickGroup } from './TickGroup';
 
 interface TaskGroupProps {
   title: string;
@@ -11,13 +13,31 @@ interface TaskGroupProps {
   tasks: readonly TaskDraft[];
 }
 
-export function TaskGroup({ title, trip, tasks }: TaskGroupProps): ReactElement {
+function renderLinkButton({ title, url }: TaskDraft): ReactElement | undefined {
+  if (!url) return undefined;
+  return (
+    <IconButton
+      icon="open-outline"
+      color="primary"
+      label={`Official site: ${title}`}
+      onPress={() => openLink(url)}
+    />
+  );
+}
+
+/** A finished group starts collapsed. */
+export function TaskGroup({ title, trip, tasks }: TaskGroupProps): ReactElement | null {
+  if (tasks.length === 0) return null;
   const doneCount = tasks.filter((task) => getTaskState(trip, task).done).length;
   return (
-    <TickGroup title={title} doneCount={doneCount} totalCount={tasks.length}>
+    <FoldingCard
+      title={title}
+      badge={{ status: 'neutral', label: `${doneCount}/${tasks.length}` }}
+      isInitiallyExpanded={doneCount < tasks.length}
+    >
       {tasks.map((task) => (
-        <TaskRow key={task.id} trip={trip} task={task} />
+        <TaskRow key={task.id} trip={trip} task={task} trailing={renderLinkButton(task)} />
       ))}
-    </TickGroup>
+    </FoldingCard>
   );
 }

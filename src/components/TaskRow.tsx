@@ -5,10 +5,9 @@ import type { Trip } from '../model/trip';
 import { getTaskState, setTaskDone, type TaskState } from '../planning/timeline/taskState';
 import { useUpdateTrip } from '../store/hooks';
 import { showToast } from './feedback/feedbackStore';
-import { Text } from './Text';
 import { TickRow, type TickRowProps } from './TickRow';
 
-type RowContent = Pick<TickRowProps, 'detail' | 'trailing' | 'children'>;
+type RowContent = Pick<TickRowProps, 'detail' | 'spokenDetail' | 'trailing' | 'children'>;
 
 interface TaskStateRowProps extends RowContent {
   tripId: string;
@@ -30,6 +29,7 @@ export function TaskStateRow({
   tripId,
   task,
   detail = task.reason,
+  spokenDetail,
   offersUndo,
   trailing,
   children,
@@ -49,15 +49,12 @@ export function TaskStateRow({
     <TickRow
       title={task.title}
       detail={detail}
+      warning={task.reopenedReason}
+      spokenDetail={spokenDetail}
       isChecked={task.done}
       onChange={handleChange}
       trailing={trailing}
     >
-      {task.reopenedReason && (
-        <Text variant="caption" tone="warn">
-          {task.reopenedReason}
-        </Text>
-      )}
       {children}
     </TickRow>
   );

@@ -1,5 +1,6 @@
 import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
+import { joinSentences } from '../model/text';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -7,6 +8,9 @@ import { Touchable } from './Touchable';
 export interface TickRowProps extends PropsWithChildren {
   title: string;
   detail?: string;
+  warning?: string;
+  /** What `children` show, for screen readers. */
+  spokenDetail?: string;
   isChecked: boolean;
   onChange: (isChecked: boolean) => void;
   /** Controls to the right of the row, outside its touch target. */
@@ -17,6 +21,8 @@ export interface TickRowProps extends PropsWithChildren {
 export function TickRow({
   title,
   detail,
+  warning,
+  spokenDetail,
   isChecked,
   onChange,
   trailing,
@@ -27,7 +33,7 @@ export function TickRow({
       <Touchable
         role="checkbox"
         label={title}
-        accessibilityHint={detail}
+        accessibilityHint={joinSentences([warning, spokenDetail, detail])}
         aria-checked={isChecked}
         onPress={() => onChange(!isChecked)}
         className={`flex-1 flex-row gap-3 py-3 pl-4 ${trailing ? '' : 'pr-4'}`}
@@ -46,6 +52,11 @@ export function TickRow({
             {title}
           </Text>
           {detail ? <Text variant="caption">{detail}</Text> : null}
+          {warning ? (
+            <Text variant="caption" tone="warn">
+              {warning}
+            </Text>
+          ) : null}
           {children}
         </View>
       </Touchable>

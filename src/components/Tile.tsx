@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import type { Status } from '../model/finding';
+import { joinPhrases } from '../model/text';
 import { SHADOWS } from '../theme/tokens';
 import { Icon, type IconName } from './Icon';
 import { StatusBadge } from './StatusBadge';
@@ -71,7 +72,7 @@ export function Tile({
         {content}
       </View>
     );
-  const label = [eyebrow, figure, caption, badge?.label].filter(Boolean).join(', ');
+  const label = joinPhrases([eyebrow, figure, caption, badge?.label]);
   return (
     <Touchable label={label} onPress={() => onPress()} className={className} style={SHADOWS.card}>
       {content}

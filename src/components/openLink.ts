@@ -1,3 +1,4 @@
+import { createPhoneUrl } from '../services/links';
 import { openUrl } from '../services/openUrl';
 import { showToast } from './feedback/feedbackStore';
 
@@ -12,4 +13,8 @@ export function openLink(url: string): void {
   // `canOpenURL` gives wrong answers on every platform, so the attempt itself is the check.
   if (ALLOWED_SCHEMES.test(url)) openUrl(url).catch(reportOpenFailure);
   else reportOpenFailure();
+}
+
+export function dialNumber(phone: string): void {
+  openLink(createPhoneUrl(phone));
 }

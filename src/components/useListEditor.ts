@@ -3,8 +3,8 @@ import { removeById, upsertById } from '../model/collections';
 import { showToast } from './feedback/feedbackStore';
 
 /** The props of a form sheet that edits one item of a stored list. */
-export interface ItemSheetProps<Item> {
-  item: Item;
+export interface ItemSheetProps<Item, Draft = Item> {
+  item: Draft;
   onSave: (item: Item) => void;
   /** Undefined for an item that is not stored yet. */
   onRemove: (() => void) | undefined;
@@ -18,20 +18,20 @@ interface ListEditorOptions<Item> {
   removedMessage: string;
 }
 
-interface ListEditor<Item> {
+interface ListEditor<Item, Draft> {
   /** Opens the sheet for a stored or a new item. Keeps its identity between renders. */
-  editItem: (item: Item) => void;
+  editItem: (item: Draft) => void;
   /** Undefined while the sheet is closed. */
-  sheetProps: ItemSheetProps<Item> | undefined;
+  sheetProps: ItemSheetProps<Item, Draft> | undefined;
 }
 
 /** Adds, edits and removes the items of a stored list, with undo for a removal. */
-export function useListEditor<Item extends { id: string }>({
+export function useListEditor<Item extends { id: string }, Draft extends Partial<Item> = Item>({
   items,
   updateItems,
   removedMessage,
-}: ListEditorOptions<Item>): ListEditor<Item> {
-  const [draft, setDraft] = useState<Item>();
+}: ListEditorOptions<Item>): ListEditor<Item, Draft> {
+  const [draft, setDraft] = useState<Draft>();
   const storedItem = items.find(({ id }) => id === draft?.id);
   const closeSheet = (): void => setDraft(undefined);
 

@@ -23,5 +23,5 @@ export async function startStore(
 
 export function createPickedFile(text: string) {
   const bytes = new TextEncoder().encode(text);
-  return { name: 'file', byteCount: bytes.length, readBytes: async () => bytes, discard: () => {} };
+  return { byteCount: bytes.length, readBytes: async () => bytes, discard: () => {} };
 }

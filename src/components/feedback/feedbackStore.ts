@@ -21,7 +21,7 @@ export interface Confirmation {
 }
 
 export interface PendingConfirmation extends Confirmation {
-  respond: (isConfirmed: boolean) => void;
+  onAnswer: (isConfirmed: boolean) => void;
 }
 
 interface FeedbackState {
@@ -43,14 +43,14 @@ export function dismissToast(): void {
 }
 
 export function requestConfirmation(confirmation: Confirmation): Promise<boolean> {
-  useFeedbackStore.getState().confirmation?.respond(false);
+  useFeedbackStore.getState().confirmation?.onAnswer(false);
   Keyboard.dismiss();
   return new Promise((resolve) => {
-    const respond = (isConfirmed: boolean): void => {
+    const onAnswer = (isConfirmed: boolean): void => {
       useFeedbackStore.setState({ confirmation: undefined });
       resolve(isConfirmed);
     };
-    useFeedbackStore.setState({ confirmation: { ...confirmation, respond } });
+    useFeedbackStore.setState({ confirmation: { ...confirmation, onAnswer } });
   });
 }
 

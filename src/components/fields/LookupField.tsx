@@ -1,5 +1,6 @@
 import { useMemo, useRef, useState, type ReactElement } from 'react';
 import { FlatList, View, type TextInput } from 'react-native';
+import { joinPhrases } from '../../model/text';
 import { Icon, type IconName } from '../Icon';
 import { Sheet } from '../layout/Sheet';
 import { useListProps } from '../layout/useListProps';
@@ -35,7 +36,7 @@ function LookupRow({
   const { code, title, detail } = result;
   return (
     <Touchable
-      label={[code, title, detail].filter(Boolean).join(', ')}
+      label={joinPhrases([code, title, detail])}
       onPress={onPress}
       className="flex-row items-center gap-3 border-b border-edge py-3"
     >

@@ -30,6 +30,7 @@ export function PressableField({
       <View className="grow flex-row items-center">
         <Touchable
           label={hasValue ? `${label}, ${displayValue}` : label}
+          accessibilityHint={error ?? hint}
           onPress={() => {
             Keyboard.dismiss();
             onPress();

@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { TextInput, useWindowDimensions, View } from 'react-native';
+import { AccessibilityInfo, TextInput, useWindowDimensions, View } from 'react-native';
 import { SIZES } from '../../theme/tokens';
 import { IconButton } from '../IconButton';
 import { Text } from '../Text';
@@ -14,6 +14,8 @@ interface StepperRowProps extends FieldProps<number> {
   formatValue?: (value: number) => string;
   /** Lets a whole number be typed as well, with this unit under it. Replaces `formatValue`. */
   inputUnit?: string;
+  /** Reports invalid text as NaN, which fails the form's number rule and so stops the submit. */
+  isInForm?: boolean;
 }
 
 interface Draft {
@@ -32,6 +34,7 @@ export function StepperRow({
   step = 1,
   formatValue = String,
   inputUnit,
+  isInForm,
 }: StepperRowProps): ReactElement {
   const { fontScale } = useWindowDimensions();
   const [draft, setDraft] = useState<Draft>();
@@ -43,12 +46,15 @@ export function StepperRow({
   function handleChangeText(text: string): void {
     const originalValue = draft?.originalValue ?? value;
     setDraft({ text, originalValue });
-    onChange(isValidText(text) ? Number(text) : originalValue);
+    if (isValidText(text)) onChange(Number(text));
+    else onChange(isInForm ? NaN : originalValue);
   }
 
   function stepValue(difference: number): void {
+    const steppedValue = Math.min(max, Math.max(min, (value || 0) + difference));
     setDraft(undefined);
-    onChange(Math.min(max, Math.max(min, value + difference)));
+    onChange(steppedValue);
+    AccessibilityInfo.announceForAccessibility(formatValue(steppedValue));
   }
 
   return (
@@ -75,7 +81,7 @@ export function StepperRow({
               aria-label={`${label}, ${inputUnit}`}
               value={draft?.text ?? String(value)}
               onChangeText={handleChangeText}
-              onBlur={() => setDraft(undefined)}
+              onBlur={() => setDraft(Number.isNaN(value) ? draft : undefined)}
               inputMode="numeric"
               returnKeyType="done"
               selectTextOnFocus

@@ -18,7 +18,13 @@ export function SwitchRow({ label, hint, value, onChange }: FieldProps<boolean>)
         <Text variant="row">{label}</Text>
         {hint ? <Text variant="caption">{hint}</Text> : null}
       </View>
-      <Switch aria-label={label} value={value} onValueChange={onChange} />
+      {/* The native Switch ignores `aria-label`. */}
+      <Switch
+        accessibilityLabel={label}
+
+        value={value}
+        onValueChange={onChange}
+      />
     </View>
   );
 }

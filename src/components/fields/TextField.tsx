@@ -64,10 +64,13 @@ export function TextField({
         onFocus={() => setIsFocused(true)}
         onBlur={() => setIsFocused(false)}
         multiline={multiline}
+        // iOS keeps a multiline input above the keyboard only when it does not scroll itself.
+        scrollEnabled={false}
+        accessibilityHint={error ?? hint}
         placeholder={isFocused ? placeholder : undefined}
         placeholderTextColor={palette.muted}
         textAlignVertical="top"
-        className={`grow px-4 pb-2.5 font-medium text-[16px] text-title web:outline-none ${multiline ? 'max-h-52 min-h-20' : ''}`}
+        className={`grow px-4 pb-2.5 font-medium text-[16px] text-title web:outline-none ${multiline ? 'android:max-h-52 min-h-20 web:min-h-28' : ''}`}
         style={{
           [multiline ? 'marginTop' : 'paddingTop']:
             LABEL_TOP + FONT_SIZES.eyebrow.lineHeight * fontScale + 2,

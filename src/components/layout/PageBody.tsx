@@ -1,7 +1,10 @@
 import type { PropsWithChildren, ReactElement, ReactNode, Ref } from 'react';
-import { ScrollView, View, type ViewStyle } from 'react-native';
+import { Platform, ScrollView, View, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SIZES } from '../../theme/tokens';
+
+/** Lets a keyboard scroll content that has no control to focus. */
+const SCROLL_TAB_INDEX = Platform.OS === 'web' ? 0 : undefined;
 
 export interface PageBodyProps extends PropsWithChildren {
   /** Pinned below the content and above the keyboard. */
@@ -34,7 +37,7 @@ export function PageBody({
   return (
     <>
       {isScrollable ? (
-        <ScrollView ref={scrollRef} keyboardShouldPersistTaps="handled">
+        <ScrollView ref={scrollRef} tabIndex={SCROLL_TAB_INDEX} keyboardShouldPersistTaps="handled">
           <View className="gap-3" style={padding}>
             {children}
           </View>

@@ -5,6 +5,7 @@ import { SHADOWS, SIZES } from '../../theme/tokens';
 import { FeedbackHost } from '../feedback/FeedbackHost';
 import { IconButton } from '../IconButton';
 import { Text } from '../Text';
+import { Overlay } from './Overlay';
 import { PageBody, type PageBodyProps } from './PageBody';
 import { SlideIn } from './SlideIn';
 
@@ -19,7 +20,10 @@ interface SheetProps extends PageBodyProps {
   onShow?: () => void;
 }
 
-/** Open while mounted. A sheet that is not scrollable takes the full height. */
+/**
+ * Open while mounted. A sheet that is not scrollable takes the full height. iOS cannot present or
+ * dismiss two sheets at once, so never mount or unmount two in one event.
+ */
 export function Sheet({
   title,
   onClose,
@@ -29,14 +33,7 @@ export function Sheet({
 }: SheetProps): ReactElement {
   const insets = useSafeAreaInsets();
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      onRequestClose={onClose}
-      onShow={onShow}
-    >
+    <Overlay label={title} onClose={onClose} onShow={onShow}>
       <Pressable
         aria-hidden
         tabIndex={-1}
@@ -61,7 +58,11 @@ export function Sheet({
             flexGrow: isScrollable ? 0 : 1,
           }}
         >
-          <View className="shrink grow rounded-t-sheet bg-page" style={SHADOWS.sheet}>
+          <View
+            onAccessibilityEscape={onClose}
+            className="shrink grow rounded-t-sheet bg-page"
+            style={SHADOWS.sheet}
+          >
             <View className="mt-2.5 h-[5px] w-[42px] self-center rounded-full bg-track" />
             <View className="flex-row items-center py-1.5 pl-gutter pr-2">
               <Text variant="section" role="heading" className="flex-1">
@@ -76,6 +77,6 @@ export function Sheet({
         </SlideIn>
       </KeyboardAvoidingView>
       <FeedbackHost />
-    </Modal>
+    </Overlay>
   );
 }

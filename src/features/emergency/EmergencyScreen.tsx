@@ -1,13 +1,8 @@
-import {
-  Children,
-  useDeferredValue,
-  useState,
-  type PropsWithChildren,
-  type ReactElement,
-} from 'react';
+import { Children, useState, type PropsWithChildren, type ReactElement } from 'react';
 import { ScrollView } from 'react-native';
 import { RadioChips } from '../../components/Chips';
 import { ErrorBoundary } from '../../components/ErrorBoundary';
+import { AfterFirstFrame } from '../../components/layout/AfterFirstFrame';
 import { Screen } from '../../components/layout/Screen';
 import { Notice } from '../../components/Notice';
 import { SECTION_TITLES } from '../../model/section';
@@ -33,15 +28,13 @@ function renderFailure(retry: () => void): ReactElement {
 }
 
 /** Renders after the first frame and contains failures, so nothing holds up the call buttons. */
-function DeferredSections({ children }: PropsWithChildren): ReactElement | null {
-  const isAfterFirstFrame = useDeferredValue(true, false);
-  if (!isAfterFirstFrame) return null;
+function DeferredSections({ children }: PropsWithChildren): ReactElement {
   return (
-    <>
+    <AfterFirstFrame>
       {Children.map(children, (section) => (
         <ErrorBoundary renderFallback={renderFailure}>{section}</ErrorBoundary>
       ))}
-    </>
+    </AfterFirstFrame>
   );
 }
 

@@ -6,17 +6,20 @@ import { EmptyState } from '../../components/EmptyState';
 import { Screen } from '../../components/layout/Screen';
 import { useListProps } from '../../components/layout/useListProps';
 import { SECTION_ICONS } from '../../components/sectionIcons';
+import { useListEditor } from '../../components/useListEditor';
+import { BookingSheet } from '../../flows/booking/BookingSheet';
 import { ImportButton } from '../../flows/import/ImportButton';
 import { useLegEditor } from '../../flows/leg/useLegEditor';
+import type { Booking } from '../../model/booking';
 import { SECTION_TITLES } from '../../model/section';
 import { listItineraryEntries } from '../../planning/itinerary/entries';
 import { getTripPhase } from '../../planning/route/tripDates';
 import type { TripScreenProps } from '../../routes';
+import { useUpdateTrip } from '../../store/hooks';
 import { useToday } from '../../store/planContext';
 import { SIZES } from '../../theme/tokens';
 import { EntryRow } from './components/EntryRow';
 import { listItineraryRows } from './itineraryRows';
-import { useBookingEditor } from './useBookingEditor';
 
 const FIRST_SCREEN_ROW_COUNT = 4;
 
@@ -24,13 +27,19 @@ export function ItineraryScreen({ trip }: TripScreenProps): ReactElement {
   const today = useToday();
   const listProps = useListProps({ clearance: SIZES.tabClearance });
   const { addLeg, editLeg, legSheet } = useLegEditor(trip);
-  const { addBooking, editBooking, bookingSheet } = useBookingEditor(trip);
+  const updateTrip = useUpdateTrip(trip.id);
+  const { editItem: editBooking, sheetProps } = useListEditor<Booking, Partial<Booking>>({
+    items: trip.bookings,
+    updateItems: (update) =>
+      updateTrip((current) => ({ ...current, bookings: update(current.bookings) })),
+    removedMessage: 'Booking deleted.',
+  });
   const [showsEarlier, setShowsEarlier] = useState(false);
 
   const fromDate = getTripPhase(trip, today) === 'underway' && !showsEarlier ? today : undefined;
   const rows = useMemo(() => listItineraryRows(trip, fromDate), [trip, fromDate]);
   const entryCount = listItineraryEntries(trip).length;
-  const addAction = { label: 'Add a booking', onPress: addBooking };
+  const addAction = { label: 'Add a booking', onPress: () => editBooking({}) };
 
   return (
     <Screen
@@ -77,7 +86,7 @@ export function ItineraryScreen({ trip }: TripScreenProps): ReactElement {
         }
       />
       {legSheet}
-      {bookingSheet}
+      {sheetProps && <BookingSheet {...sheetProps} initialValues={sheetProps.item} trip={trip} />}
     </Screen>
   );
 }

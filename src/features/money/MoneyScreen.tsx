@@ -1,4 +1,4 @@
-import { useDeferredValue, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { RadioChips } from '../../components/Chips';
 import { Screen } from '../../components/layout/Screen';
 import { Notice } from '../../components/Notice';
@@ -74,8 +74,6 @@ export function MoneyScreen({ trip: storedTrip }: TripScreenProps): ReactElement
   const pair = { home, local };
   const rateFetch = useRateFetch(storedTrip, pair);
   const trip = rateFetch.status === 'failed' ? fallBackToManualRate(storedTrip, pair) : storedTrip;
-  // The sections below the converter render after the first paint, so the screen opens sooner.
-  const hasPainted = useDeferredValue(true, false);
 
   return (
     <Screen title="Money" overline={trip.name}>
@@ -93,7 +91,7 @@ export function MoneyScreen({ trip: storedTrip }: TripScreenProps): ReactElement
         <Converter key={`${home}/${local}`} trip={trip} pair={pair} rateFetch={rateFetch} />
       )}
       <CurrencyPairCard pair={pair} onChangeLocal={setSelectedCurrency} />
-      {hasPainted && <PlanSections trip={trip} />}
+      <PlanSections trip={trip} />
     </Screen>
   );
 }

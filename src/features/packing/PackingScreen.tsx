@@ -1,4 +1,4 @@
-import { useCallback, useDeferredValue, useEffect, useState, type ReactElement } from 'react';
+import { useCallback, useEffect, useState, type ReactElement } from 'react';
 import { showToast } from '../../components/feedback/feedbackStore';
 import { IconButton } from '../../components/IconButton';
 import { Screen } from '../../components/layout/Screen';
@@ -33,8 +33,6 @@ export function PackingScreen({ trip }: TripScreenProps): ReactElement {
   const [selectedBag, setSelectedBag] = useState<Bag>('carry');
   const [foldedKeys, setFoldedKeys] = useState(() => listFinishedGroupKeys(entries.listed));
   const [sheet, setSheet] = useState<OpenSheet>();
-  // The list loads Reanimated on first use, so the first frame shows only what is above it.
-  const isListReady = useDeferredValue(true, false);
   const bag = hasCheckedBag(trip) ? selectedBag : 'carry';
   const editedEntry =
     sheet?.kind === 'item' && entries.listed.find(({ id }) => id === sheet.itemId);
@@ -64,15 +62,11 @@ export function PackingScreen({ trip }: TripScreenProps): ReactElement {
     return true;
   }
 
-  const header = (
-    <PackingHeader trip={trip} selectedBag={bag} onSelectBag={setSelectedBag} onEditBag={editBag} />
-  );
-
   return (
     <Screen
       title={SECTION_TITLES.Packing}
       overline={trip.name}
-      isScrollable={!isListReady}
+      isScrollable={false}
       headerAction={
         <IconButton
           icon="ellipsis-horizontal"
@@ -82,21 +76,25 @@ export function PackingScreen({ trip }: TripScreenProps): ReactElement {
       }
       addAction={{ label: 'Add item', onPress: () => setSheet({ kind: 'newItem' }) }}
     >
-      {isListReady ? (
-        <ItemList
-          tripId={trip.id}
-          load={getBagLoads(trip, context)[bag]}
-          foldedKeys={foldedKeys}
-          onToggleGroup={toggleGroup}
-          onEdit={editEntry}
-          header={header}
-          footer={
-            <PackingFooter plan={getPackingPlan(trip, context)} refusedEntries={entries.refused} />
-          }
-        />
-      ) : (
-        header
-      )}
+      <ItemList
+        tripId={trip.id}
+        load={getBagLoads(trip, context)[bag]}
+        foldedKeys={foldedKeys}
+        onToggleGroup={toggleGroup}
+        onEdit={editEntry}
+        header={
+          <PackingHeader
+            trip={trip}
+            selectedBag={bag}
+            onSelectBag={setSelectedBag}
+            onEditBag={editBag}
+          />
+        }
+        footer={
+          <PackingFooter plan={getPackingPlan(trip, context)} refusedEntries={entries.refused} />
+        }
+      />
+
       {editedEntry && <EditItemSheet trip={trip} entry={editedEntry} onClose={closeSheet} />}
       {sheet?.kind === 'newItem' && (
         <ItemSheet

@@ -66,13 +66,14 @@ test('exports an unreadable trip exactly as stored', async () => {
 test.each([
   ['Turn on', true],
   ['Cancel', false],
-])('answering "%s" to the Ask consent sets the switch to %s', async (answer, expectedValue) => {
-  await renderSettings({ services: { remote: {} } });
+])('answering "%s" to the Ask consent sets askEnabled to %s', async (answer, expectedValue) => {
+  const { storage } = await renderSettings({ settings: {}, services: { remote: {} } });
   await setSwitch('Ask', true);
 
   await pressControl(answer);
 
-  expect(screen.getByRole('switch', { name: 'Ask', checked: expectedValue })).toBeOnTheScreen();
+  const storedSettings = JSON.parse(storage.entries.get('runup:settings:main')).data;
+  expect(storedSettings.askEnabled).toBe(expectedValue);
 });
 
 test('a build without an API says that online features are unavailable', async () => {

@@ -1,10 +1,11 @@
 import { useRoute, type RouteProp } from '@react-navigation/native';
 import { useCallback, useState, type ReactElement } from 'react';
-import { ScrollView, SectionList } from 'react-native';
+import { ScrollView, SectionList, View } from 'react-native';
+import { IconButton } from '../../components/IconButton';
 import { Screen } from '../../components/layout/Screen';
-import { Sheet } from '../../components/layout/Sheet';
 import { useListProps } from '../../components/layout/useListProps';
 import { RailItem } from '../../components/Rail';
+import { Text } from '../../components/Text';
 import { ReminderNotice } from '../../flows/reminders/ReminderNotice';
 import { useReminderAccess } from '../../flows/reminders/useReminderAccess';
 import { groupBy, toggleItem } from '../../model/collections';
@@ -83,9 +84,22 @@ export function TimelineScreen({ trip }: TripScreenProps): ReactElement {
       isScrollable={false}
       addAction={{ label: 'Add a task', onPress: () => setEditedTaskId(createId()) }}
     >
-      {/* Pinned, so that any bell's refusal is in view. Capped, so that large text leaves room. */}
+      {/* Pinned, so that it is in view at any offset. Capped, so that large text leaves room. */}
       <ScrollView className="max-h-[40%] shrink-0 grow-0">
         <ReminderNotice {...access} className="px-gutter pb-2" />
+        {tappedTask && (
+          <View role="group" aria-label="Your reminder" className="mb-2 bg-info-fill pb-3">
+            <View className="flex-row items-center justify-between pl-gutter pr-2">
+              <Text
+                variant="label"
+                tone="info"
+                className="shrink"
+              >{`Your reminder · ${MILESTONE_LABELS[tappedTask.milestone]}`}</Text>
+              <IconButton icon="close" label="Close" onPress={actions.closeTappedTask} />
+            </View>
+            <View className="px-gutter">{renderCard(tappedTask)}</View>
+          </View>
+        )}
       </ScrollView>
       <SectionList
         {...listProps}
@@ -118,11 +132,6 @@ export function TimelineScreen({ trip }: TripScreenProps): ReactElement {
         stickySectionHeadersEnabled={false}
         initialNumToRender={8}
       />
-      {tappedTask && (
-        <Sheet title={MILESTONE_LABELS[tappedTask.milestone]} onClose={actions.closeTappedTask}>
-          {renderCard(tappedTask)}
-        </Sheet>
-      )}
       {editedTaskId && (
         <TaskForm trip={trip} taskId={editedTaskId} onClose={() => setEditedTaskId(undefined)} />
       )}

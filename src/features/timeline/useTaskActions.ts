@@ -7,7 +7,7 @@ import type { RootStackParamList } from '../../routes';
 import { useUpdateTrip } from '../../store/hooks';
 
 export interface TaskActions {
-  /** Closes the sheet that a tapped reminder opened. */
+  /** Unpins the task that a tapped reminder opened. */
   closeTappedTask: () => void;
   openSection: (section: Section) => void;
   editTask: (taskId: string) => void;

@@ -1,11 +1,12 @@
 import type { ReactElement } from 'react';
-import { Button } from '../../components/Button';
 import { RadioChips } from '../../components/Chips';
 import { DateTimeField } from '../../components/fields/DateTimeField';
 import { FieldRow } from '../../components/fields/FieldRow';
+import { PHONE_FIELD_PROPS } from '../../components/fields/phoneInput';
 import { TextField } from '../../components/fields/TextField';
 import { useForm } from '../../components/fields/useForm';
 import { FormSheet } from '../../components/layout/FormSheet';
+import { RemoveButton } from '../../components/RemoveButton';
 import {
   BOOKING_TYPE_LABELS,
   BOOKING_TYPES,
@@ -35,7 +36,7 @@ interface BookingSheetProps {
   onSave: (booking: Booking) => void;
   onClose: () => void;
   /** Shows a delete button. */
-  onDelete?: () => void;
+  onRemove?: () => void;
 }
 
 export function BookingSheet({
@@ -43,7 +44,7 @@ export function BookingSheet({
   trip,
   onSave,
   onClose,
-  onDelete,
+  onRemove,
 }: BookingSheetProps): ReactElement {
   const form = useForm({
     initialValues: toFormValues(initialValues),
@@ -110,7 +111,7 @@ export function BookingSheet({
         />
       )}
       <TextField label="Address" multiline autoComplete="off" {...form.bind('address')} />
-      <TextField label="Phone" inputMode="tel" autoComplete="off" {...form.bind('phone')} />
+      <TextField label="Phone" {...PHONE_FIELD_PROPS} {...form.bind('phone')} />
       <TextField
         label="Confirmation number"
         autoCapitalize="characters"
@@ -118,14 +119,7 @@ export function BookingSheet({
         {...form.bind('confirmation')}
       />
       <TextField label="Notes" multiline {...form.bind('notes')} />
-      {onDelete && (
-        <Button
-          variant="dangerText"
-          icon="trash-outline"
-          label="Delete booking"
-          onPress={onDelete}
-        />
-      )}
+      {onRemove && <RemoveButton label="Delete booking" onPress={onRemove} />}
     </FormSheet>
   );
 }

@@ -1,5 +1,6 @@
 import { lazy, object, string, type Lazy, type StringSchema } from 'yup';
 import { createDateRule } from '../../components/fields/dateRule';
+import { phoneInputSchema } from '../../components/fields/phoneInput';
 import type { Booking } from '../../model/booking';
 import { isLocalDateTime, type Instant } from '../../model/dates';
 import type { Trip } from '../../model/trip';
@@ -62,9 +63,7 @@ export function createBookingFormSchema(trip: Trip | undefined): Lazy<unknown> {
         () => isEndTimeInOrder(booking),
       ),
       zone: string().test('required', 'Choose the nearest city.', () => booking.zone !== ''),
-      phone: string()
-        .trim()
-        .matches(/\p{Nd}/u, { message: 'Enter a number to dial.', excludeEmptyString: true }),
+      phone: phoneInputSchema,
     });
   });
 }

@@ -9,7 +9,7 @@ import { Ticket } from '../../components/Ticket';
 import type { Booking } from '../../model/booking';
 import { formatDate } from '../../model/dateFormat';
 import { getDatePart, getTimePart } from '../../model/dates';
-import { formatList } from '../../model/text';
+import { formatList, joinPhrases } from '../../model/text';
 import { listMissingFields, type ReviewItem } from '../../planning/import/reviewItems';
 import { useToday } from '../../store/planContext';
 
@@ -21,7 +21,7 @@ interface ReviewCardProps {
 
 function formatStayTime(label: string, local: string = ''): string {
   if (!local) return `${label} not stated`;
-  return `${label} ${[formatDate(getDatePart(local)), getTimePart(local)].filter(Boolean).join(', ')}`;
+  return `${label} ${joinPhrases([formatDate(getDatePart(local)), getTimePart(local)])}`;
 }
 
 function describeStay({ start, end, address, phone, confirmation }: Booking): string {

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { object, string } from 'yup';
-import { Button } from '../../components/Button';
 import { showToast } from '../../components/feedback/feedbackStore';
 import { PHONE_FIELD_PROPS, phoneInputSchema } from '../../components/fields/phoneInput';
 import { TextField } from '../../components/fields/TextField';
 import { useForm } from '../../components/fields/useForm';
 import { FormSheet } from '../../components/layout/FormSheet';
+import { RemoveButton } from '../../components/RemoveButton';
 import { EMPTY_INSURANCE, type Insurance } from '../../model/health';
 import type { Trip } from '../../model/trip';
 import { useUpdateTrip } from '../../store/hooks';
@@ -58,12 +58,7 @@ export function PolicySheet({ trip, onClose }: PolicySheetProps): ReactElement {
       />
       <TextField label="Assistance line" {...PHONE_FIELD_PROPS} {...form.bind('assistancePhone')} />
       {trip.insurance.insurer !== '' && (
-        <Button
-          variant="dangerText"
-          icon="trash-outline"
-          label="Remove policy"
-          onPress={removePolicy}
-        />
+        <RemoveButton label="Remove policy" onPress={removePolicy} />
       )}
     </FormSheet>
   );

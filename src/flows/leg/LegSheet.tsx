@@ -1,5 +1,4 @@
 import { useState, type ReactElement } from 'react';
-import { Button } from '../../components/Button';
 import { RowCard } from '../../components/Card';
 import { RadioChips } from '../../components/Chips';
 import { requestConfirmation } from '../../components/feedback/feedbackStore';
@@ -10,6 +9,7 @@ import { SwitchRow } from '../../components/fields/SwitchRow';
 import { TextField } from '../../components/fields/TextField';
 import { useForm, type FieldBinding } from '../../components/fields/useForm';
 import { FormSheet } from '../../components/layout/FormSheet';
+import { RemoveButton } from '../../components/RemoveButton';
 import { SectionHeading } from '../../components/SectionHeading';
 import { isIsoDate } from '../../model/dates';
 import type { Leg } from '../../model/leg';
@@ -187,14 +187,7 @@ export function LegSheet({
         autoCorrect={false}
         {...form.bind('confirmation')}
       />
-      {onRemove && (
-        <Button
-          variant="dangerText"
-          icon="trash-outline"
-          label="Remove flight"
-          onPress={onRemove}
-        />
-      )}
+      {onRemove && <RemoveButton label="Remove flight" onPress={onRemove} />}
     </FormSheet>
   );
 }

@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { StackActions, useNavigation } from '@react-navigation/native';
 import { useEffect, useMemo } from 'react';
 import { AppState } from 'react-native';
 import { showToast } from '../../components/feedback/feedbackStore';
@@ -52,7 +52,8 @@ export function ReminderSync(): null {
   useEffect(
     () =>
       reminders?.subscribeToTaps(({ tripId, taskId }) =>
-        navigation.navigate('Timeline', { tripId, taskId }),
+        // A push, so that a form open on the current screen keeps its text.
+        navigation.dispatch(StackActions.push('Timeline', { tripId, taskId })),
       ),
     [reminders, navigation],
   );

@@ -16,20 +16,18 @@ export async function pickFile(): Promise<PickedFile | undefined> {
     if (cachedCopy.exists) cachedCopy.delete();
   };
   return {
-    name: asset.name,
     byteCount: cachedCopy.size,
     readBytes: () => cachedCopy.bytes().finally(discard),
     discard,
   };
 }
 
-/** A vacant path for a file to share. `deleteGeneratedFiles` removes it later. */
+/** A vacant path for a file to share. The next export, or deleting a trip, removes it. */
 export function prepareExportFile(name: string): File {
   const directory = new Directory(Paths.cache, EXPORT_DIRECTORY);
-  directory.create({ idempotent: true });
-  const file = new File(directory, name);
-  if (file.exists) file.delete();
-  return file;
+  if (directory.exists) directory.delete();
+  directory.create();
+  return new File(directory, name);
 }
 
 export async function shareTextFile({ name, content, mimeType, uti }: TextFile): Promise<void> {

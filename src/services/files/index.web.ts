@@ -7,7 +7,6 @@ export async function pickFile(): Promise<PickedFile | undefined> {
   const file = (await getDocumentAsync({ base64: false })).assets?.[0]?.file;
   if (!file) return undefined;
   return {
-    name: file.name,
     byteCount: file.size,
     readBytes: async () => new Uint8Array(await file.arrayBuffer()),
     // A browser makes no copy.

@@ -1,5 +1,4 @@
 export interface PickedFile {
-  name: string;
   byteCount: number;
   /** Separate from picking, so that a caller can refuse a large file without loading it. */
   readBytes: () => Promise<Uint8Array>;

@@ -43,7 +43,7 @@ export function Composer({
             onChangeText={onChange}
             onFocus={() => setIsFocused(true)}
             onBlur={() => setIsFocused(false)}
-            className="max-h-24 px-4 py-2.5 font-regular text-[16px] text-title web:outline-none web:[field-sizing:content]"
+            className="max-h-24 bg-card px-4 py-2.5 font-regular text-[16px] text-title web:outline-none web:[field-sizing:content]"
           />
         </FieldFrame>
       </View>

@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
+import { FactRow } from '../../../components/FactRow';
 import type { IconName } from '../../../components/Icon';
 import { IconDisc } from '../../../components/IconDisc';
 import { Text } from '../../../components/Text';
@@ -34,12 +35,7 @@ export function Disclosure({ trip }: TripScreenProps): ReactElement {
       <Card>
         <CardHeading icon="paper-plane-outline" title="Sent with each question" />
         {visibleLines.map(({ label, value }, index) => (
-          <View key={index} accessible className="flex-row justify-between gap-4">
-            <Text tone="muted">{label}</Text>
-            <Text tone="title" className="flex-1 text-right">
-              {value}
-            </Text>
-          </View>
+          <FactRow key={index} label={label} value={value} />
         ))}
         {hiddenCount > 0 && (
           <Button

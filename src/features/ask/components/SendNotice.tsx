@@ -1,5 +1,4 @@
-import { useEffect, type ReactElement } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import type { ReactElement } from 'react';
 import { Notice } from '../../../components/Notice';
 import { describeFailure } from '../describeFailure';
 
@@ -12,10 +11,6 @@ interface SendNoticeProps {
 
 /** The retry line, or the offline notice, above the composer. */
 export function SendNotice({ error, isOffline, onSend }: SendNoticeProps): ReactElement | null {
-  useEffect(() => {
-    if (error) AccessibilityInfo.announceForAccessibility(describeFailure(error).title);
-  }, [error]);
-
   if (error) {
     return (
       <Notice

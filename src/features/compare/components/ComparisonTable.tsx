@@ -4,7 +4,7 @@ import { Button } from '../../../components/Button';
 import { CARD_CLASSES } from '../../../components/Card';
 import { StatusBadge } from '../../../components/StatusBadge';
 import { Text } from '../../../components/Text';
-import { capitalizeFirst } from '../../../model/text';
+import { capitalizeFirst, joinPhrases } from '../../../model/text';
 import type { Trip } from '../../../model/trip';
 import { isChosen } from '../../../planning/compare/choice';
 import type { ComparedOption } from '../../../planning/compare/comparison';
@@ -37,7 +37,7 @@ function ValueCell({ row, compared }: { row: TableRow; compared: ComparedOption 
     <View
       accessible
       role="group"
-      aria-label={label.filter(Boolean).join(', ')}
+      aria-label={joinPhrases(label)}
       className="gap-1 pb-3 pl-3 pr-1 pt-2"
     >
       <Text variant="heading" tone="navy">

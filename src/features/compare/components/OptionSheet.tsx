@@ -1,6 +1,5 @@
 import { useState, type ReactElement } from 'react';
 import { object, string } from 'yup';
-import { Button } from '../../../components/Button';
 import { RowCard } from '../../../components/Card';
 import { showToast } from '../../../components/feedback/feedbackStore';
 import { AmountField } from '../../../components/fields/AmountField';
@@ -14,6 +13,7 @@ import { SwitchRow } from '../../../components/fields/SwitchRow';
 import { TextField } from '../../../components/fields/TextField';
 import { useForm } from '../../../components/fields/useForm';
 import { FormSheet } from '../../../components/layout/FormSheet';
+import { RemoveButton } from '../../../components/RemoveButton';
 import { removeById, upsertById } from '../../../model/collections';
 import type { Option } from '../../../model/leg';
 import type { Trip } from '../../../model/trip';
@@ -118,14 +118,7 @@ export function OptionSheet({ trip, option, onClose }: OptionSheetProps): ReactE
           />
         </RowCard>
       )}
-      {option && (
-        <Button
-          variant="dangerText"
-          icon="trash-outline"
-          label="Remove option"
-          onPress={() => removeOption(option)}
-        />
-      )}
+      {option && <RemoveButton label="Remove option" onPress={() => removeOption(option)} />}
     </FormSheet>
   );
 }

@@ -1,6 +1,7 @@
 import { memo, type PropsWithChildren, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Card } from '../../../components/Card';
+import { FactRow } from '../../../components/FactRow';
 import { StatusBadge } from '../../../components/StatusBadge';
 import { Text } from '../../../components/Text';
 import { formatDuration } from '../../../model/dateFormat';
@@ -41,26 +42,6 @@ function Block({
     <View role="group" aria-label={title} className={`gap-1.5 rounded-notice p-3 ${className}`}>
       <Text variant="label">{title}</Text>
       {children}
-    </View>
-  );
-}
-
-function FactRow({
-  label,
-  value,
-  swatchClass,
-}: {
-  label: string;
-  value: string;
-  swatchClass?: string;
-}): ReactElement {
-  return (
-    <View className="flex-row items-center gap-2">
-      {swatchClass && <View className={`h-2.5 w-2.5 rounded-full ${swatchClass}`} />}
-      <Text className="shrink grow">{label}</Text>
-      <Text tone="title" className="max-w-[65%] text-right">
-        {value}
-      </Text>
     </View>
   );
 }

@@ -1,18 +1,15 @@
 import type { ReactElement } from 'react';
 import { object, string } from 'yup';
-import { Button } from '../../../components/Button';
 import { RadioChips, type Choice } from '../../../components/Chips';
-import { showToast } from '../../../components/feedback/feedbackStore';
 import { CountryField } from '../../../components/fields/CountryField';
 import { createDateRule } from '../../../components/fields/dateRule';
 import { DateTimeField } from '../../../components/fields/DateTimeField';
 import { useForm } from '../../../components/fields/useForm';
 import { FormSheet } from '../../../components/layout/FormSheet';
+import { RemoveButton } from '../../../components/RemoveButton';
 import { Text } from '../../../components/Text';
+import type { ItemSheetProps } from '../../../components/useListEditor';
 import type { Permit } from '../../../model/passport';
-import type { Trip } from '../../../model/trip';
-import { describePermit, removePermit, savePermit } from '../../../planning/documents/permits';
-import { useUpdateTrip } from '../../../store/hooks';
 
 const KIND_CHOICES: Choice<Permit['kind']>[] = [
   { value: 'visa', label: 'Visa' },
@@ -28,35 +25,17 @@ const permitFormSchema = object({
   }),
 });
 
-interface PermitSheetProps {
-  trip: Trip;
-  permit: Permit;
-  onClose: () => void;
-}
-
-export function PermitSheet({ trip, permit, onClose }: PermitSheetProps): ReactElement {
-  const updateTrip = useUpdateTrip(trip.id);
-  const isSaved = trip.documents.permits.some(({ id }) => id === permit.id);
+export function PermitSheet({
+  item,
+  onSave,
+  onRemove,
+  onClose,
+}: ItemSheetProps<Permit>): ReactElement {
   const form = useForm({
-    initialValues: { ...permit, expiryDate: permit.expiryDate ?? '' },
+    initialValues: { ...item, expiryDate: item.expiryDate ?? '' },
     schema: permitFormSchema,
-    onSubmit(values) {
-      const edited = { ...values, expiryDate: values.expiryDate || undefined };
-      if (updateTrip((current) => savePermit(current, edited))) onClose();
-    },
+    onSubmit: (values) => onSave({ ...values, expiryDate: values.expiryDate || undefined }),
   });
-
-  function handleRemove(): void {
-    updateTrip((current) => removePermit(current, permit.id));
-    onClose();
-    showToast({
-      message: `Removed your ${describePermit(permit)}`,
-      action: {
-        label: 'Undo',
-        onPress: () => updateTrip((current) => savePermit(current, permit)),
-      },
-    });
-  }
 
   return (
     <FormSheet title="Visa or permit" form={form} onClose={onClose}>
@@ -72,9 +51,7 @@ export function PermitSheet({ trip, permit, onClose }: PermitSheetProps): ReactE
       <Text variant="caption">
         Leave the date empty for permanent residence. Runup never asks for the number.
       </Text>
-      {isSaved && (
-        <Button variant="dangerText" icon="trash-outline" label="Remove" onPress={handleRemove} />
-      )}
+      {onRemove && <RemoveButton label="Remove" onPress={onRemove} />}
     </FormSheet>
   );
 }

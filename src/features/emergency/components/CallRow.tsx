@@ -2,8 +2,7 @@ import type { ReactElement } from 'react';
 import { IconButton } from '../../../components/IconButton';
 import type { IconName } from '../../../components/Icon';
 import { ListRow } from '../../../components/ListRow';
-import { openLink } from '../../../components/openLink';
-import { createPhoneUrl } from '../../../services/links';
+import { dialNumber } from '../../../components/openLink';
 
 interface CallRowProps {
   name: string;
@@ -11,10 +10,6 @@ interface CallRowProps {
   note?: string;
   icon?: IconName;
   onEdit?: () => void;
-}
-
-export function dialNumber(phone: string): void {
-  openLink(createPhoneUrl(phone));
 }
 
 export function CallRow({ name, phone, note, icon, onEdit }: CallRowProps): ReactElement {

@@ -1,11 +1,12 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Icon } from '../../../components/Icon';
+import { dialNumber } from '../../../components/openLink';
 import { StatusBadge } from '../../../components/StatusBadge';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
+import { joinPhrases } from '../../../model/text';
 import type { EmergencyCall } from '../../../planning/emergency/localNumbers';
-import { dialNumber } from './CallRow';
 
 /** The longest number that fits a 320 dp screen at the largest size. */
 const MAX_SHORT_NUMBER_LENGTH = 6;
@@ -16,9 +17,7 @@ export function CallTile({ call }: { call: EmergencyCall }): ReactElement {
   const { label, phone, condition, isDisputed } = call;
   return (
     <Touchable
-      label={[`Call ${phone}`, label, condition, isDisputed && DISPUTED_LABEL]
-        .filter(Boolean)
-        .join(', ')}
+      label={joinPhrases([`Call ${phone}`, label, condition, isDisputed && DISPUTED_LABEL])}
       onPress={() => dialNumber(phone)}
       className="flex-row items-center gap-3 rounded-tile bg-danger px-5 py-4"
     >

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { object, string } from 'yup';
-import { Button } from '../../../components/Button';
 import { PHONE_FIELD_PROPS, phoneInputSchema } from '../../../components/fields/phoneInput';
 import { TextField } from '../../../components/fields/TextField';
 import { useForm } from '../../../components/fields/useForm';
 import { FormSheet } from '../../../components/layout/FormSheet';
+import { RemoveButton } from '../../../components/RemoveButton';
 import { Text } from '../../../components/Text';
 import type { ItemSheetProps } from '../../../components/useListEditor';
 import type { Contact } from '../../../model/emergency';
@@ -51,14 +51,7 @@ export function ContactSheet({
       <Text>{help}</Text>
       <TextField label={nameLabel} autoCapitalize="words" {...form.bind('name')} />
       <TextField label="Phone" {...PHONE_FIELD_PROPS} {...form.bind('phone')} />
-      {onRemove && (
-        <Button
-          variant="dangerText"
-          icon="trash-outline"
-          label="Remove number"
-          onPress={onRemove}
-        />
-      )}
+      {onRemove && <RemoveButton label="Remove number" onPress={onRemove} />}
     </FormSheet>
   );
 }

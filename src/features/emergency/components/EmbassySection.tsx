@@ -44,15 +44,7 @@ export function EmbassySection({ trip, location }: EmbassySectionProps): ReactEl
   const [mainNationality] = nationalities;
   if (!mainNationality) return null;
   const embassy = findPreferredEmbassy(trip, profile, location);
-  const formSheet = sheetProps && (
-    <SavedEmbassySheet
-      {...sheetProps}
-      onSave={(savedEmbassy) => {
-        sheetProps.onSave(savedEmbassy);
-        setIsFinderOpen(false);
-      }}
-    />
-  );
+  const formSheet = sheetProps && <SavedEmbassySheet {...sheetProps} />;
 
   function openForm({ name = '', phone = '', address = '' }: Partial<Embassy> = {}): void {
     const id = findSavedEmbassy(trip, countryCode)?.id ?? createId();

@@ -6,14 +6,14 @@ import { Notice } from '../../../components/Notice';
 import { SectionHeading } from '../../../components/SectionHeading';
 import { SourceLine } from '../../../components/SourceLine';
 import { NOT_IN_DATA_MESSAGE } from '../../../model/finding';
-import { formatList } from '../../../model/text';
+import { formatList, joinDetails } from '../../../model/text';
 import type { EmergencyCall, LocalNumbers } from '../../../planning/emergency/localNumbers';
 import { getCountryNameInSentence } from '../../../reference/places/countries';
 import { CallRow } from './CallRow';
 import { CallTile, DISPUTED_LABEL } from './CallTile';
 
 function renderCallRow({ label, phone, condition, isDisputed }: EmergencyCall): ReactElement {
-  const note = [condition, isDisputed && DISPUTED_LABEL].filter(Boolean).join(' · ');
+  const note = joinDetails([condition, isDisputed && DISPUTED_LABEL]);
   return <CallRow key={label + phone} name={label} phone={phone} note={note} />;
 }
 

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { object, string } from 'yup';
-import { Button } from '../../../components/Button';
 import { PHONE_FIELD_PROPS, phoneInputSchema } from '../../../components/fields/phoneInput';
 import { TextField } from '../../../components/fields/TextField';
 import { useForm } from '../../../components/fields/useForm';
 import { FormSheet } from '../../../components/layout/FormSheet';
+import { RemoveButton } from '../../../components/RemoveButton';
 import { Text } from '../../../components/Text';
 import type { ItemSheetProps } from '../../../components/useListEditor';
 import type { SavedEmbassy } from '../../../model/emergency';
@@ -37,14 +37,7 @@ export function SavedEmbassySheet({
       <TextField label="Name" autoCapitalize="words" {...form.bind('name')} />
       <TextField label="Phone" {...PHONE_FIELD_PROPS} {...form.bind('phone')} />
       <TextField label="Address" multiline autoComplete="off" {...form.bind('address')} />
-      {onRemove && (
-        <Button
-          variant="dangerText"
-          icon="trash-outline"
-          label="Remove saved details"
-          onPress={onRemove}
-        />
-      )}
+      {onRemove && <RemoveButton label="Remove saved details" onPress={onRemove} />}
     </FormSheet>
   );
 }

@@ -5,7 +5,7 @@ import { StatusBadge } from '../../../components/StatusBadge';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
 import type { Medication } from '../../../model/health';
-import { formatCount } from '../../../model/text';
+import { formatCount, joinPhrases } from '../../../model/text';
 import { isControlledMedication } from '../../../planning/health/medicationRestrictions';
 import { SHADOWS } from '../../../theme/tokens';
 
@@ -28,10 +28,10 @@ export const MedicationRow = memo(function MedicationRow({
   onEdit,
 }: MedicationRowProps): ReactElement {
   const badgeLabel = getBadgeLabel(medication);
-  const doses = quantity && formatCount(quantity, 'dose');
+  const doses = quantity ? formatCount(quantity, 'dose') : undefined;
   return (
     <Touchable
-      label={[medication.name, doses, formula, badgeLabel].filter(Boolean).join(', ')}
+      label={joinPhrases([medication.name, doses, formula, badgeLabel])}
       accessibilityHint="Edits this medicine"
       onPress={() => onEdit(medication)}
       className={`flex-row items-center gap-3 p-4 ${CARD_CLASSES}`}

@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
-import { object, string } from 'yup';
-import { Button } from '../../../components/Button';
+import { number, object, string } from 'yup';
 import { RowCard } from '../../../components/Card';
 import { formatAmountInput, parseAmountInput } from '../../../components/fields/amountInput';
 import { StepperRow } from '../../../components/fields/StepperRow';
@@ -8,6 +7,7 @@ import { SwitchRow } from '../../../components/fields/SwitchRow';
 import { TextField } from '../../../components/fields/TextField';
 import { useForm } from '../../../components/fields/useForm';
 import { FormSheet } from '../../../components/layout/FormSheet';
+import { RemoveButton } from '../../../components/RemoveButton';
 import { Tile } from '../../../components/Tile';
 import type { ItemSheetProps } from '../../../components/useListEditor';
 import type { Medication } from '../../../model/health';
@@ -28,6 +28,7 @@ function parseDosesPerDay(text: string = ''): number | undefined {
 }
 
 const medicationFormSchema = object({
+  bufferDays: number(),
   name: string().trim().required('Enter the name on the packet.'),
   dosesPerDay: string().test(
     'doses',
@@ -61,7 +62,10 @@ export function MedicationSheet({
       }),
   });
   const { name, bufferDays } = form.values;
-  const dosage = { dosesPerDay: parseDosesPerDay(form.values.dosesPerDay) ?? 0, bufferDays };
+  const dosage = {
+    dosesPerDay: parseDosesPerDay(form.values.dosesPerDay) ?? 0,
+    bufferDays: bufferDays || 0,
+  };
   const quantity = getMedicationQuantity(trip, dosage);
 
   return (
@@ -90,6 +94,7 @@ export function MedicationSheet({
           min={0}
           max={MAX_BUFFER_DAYS}
           inputUnit="days"
+          isInForm
           {...form.bind('bufferDays')}
         />
         <SwitchRow
@@ -107,14 +112,7 @@ export function MedicationSheet({
           caption={describeQuantityFormula(trip, dosage)}
         />
       ) : null}
-      {onRemove && (
-        <Button
-          variant="dangerText"
-          icon="trash-outline"
-          label="Remove medicine"
-          onPress={onRemove}
-        />
-      )}
+      {onRemove && <RemoveButton label="Remove medicine" onPress={onRemove} />}
     </FormSheet>
   );
 }

@@ -2,10 +2,9 @@ import type { ReactElement } from 'react';
 import { AddTile } from '../../../components/AddTile';
 import { RowCard } from '../../../components/Card';
 import { ListRow } from '../../../components/ListRow';
-import { openLink } from '../../../components/openLink';
+import { dialNumber } from '../../../components/openLink';
 import { hasPolicy } from '../../../planning/health/coverage';
 import type { TripScreenProps } from '../../../routes';
-import { createPhoneUrl } from '../../../services/links';
 
 export function PolicyCard({
   trip,
@@ -27,7 +26,7 @@ export function PolicyCard({
         title="Assistance line"
         detail={assistancePhone || 'Add the number to call in an emergency'}
         actionIcon={assistancePhone ? 'call-outline' : 'add'}
-        onPress={assistancePhone ? () => openLink(createPhoneUrl(assistancePhone)) : onEdit}
+        onPress={assistancePhone ? () => dialNumber(assistancePhone) : onEdit}
       />
     </RowCard>
   );

@@ -2,12 +2,13 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { RowCard } from '../../../components/Card';
 import { Icon } from '../../../components/Icon';
-import { openLink } from '../../../components/openLink';
+import { dialNumber, openLink } from '../../../components/openLink';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
+import { joinPhrases } from '../../../model/text';
 import { ENTRY_KIND_LABELS, type BookingEntry } from '../../../planning/itinerary/entries';
 import { describeBookingTimes } from '../../../planning/itinerary/entryText';
-import { createMapsUrl, createPhoneUrl } from '../../../services/links';
+import { createMapsUrl } from '../../../services/links';
 import { ConfirmationRow } from './ConfirmationRow';
 import { DetailRow } from './DetailRow';
 
@@ -22,7 +23,7 @@ export function BookingCard({ entry, onEdit }: BookingCardProps): ReactElement {
   const times = describeBookingTimes(entry);
   const header = (
     <Touchable
-      label={[`Edit ${title}`, kindLabel, times].filter(Boolean).join(', ')}
+      label={joinPhrases([`Edit ${title}`, kindLabel, times])}
       onPress={onEdit}
       className="flex-row gap-2 px-3.5 py-3"
     >
@@ -52,7 +53,7 @@ export function BookingCard({ entry, onEdit }: BookingCardProps): ReactElement {
           icon="call-outline"
           value={phone}
           actionLabel="Call"
-          onPress={() => openLink(createPhoneUrl(phone))}
+          onPress={() => dialNumber(phone)}
         />
       ) : null}
       {confirmation ? <ConfirmationRow confirmation={confirmation} /> : null}

@@ -1,10 +1,9 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { RowCard } from '../../../components/Card';
-import { Icon } from '../../../components/Icon';
-import { openLink } from '../../../components/openLink';
+import { FactRow } from '../../../components/FactRow';
 import { Text } from '../../../components/Text';
-import { Touchable } from '../../../components/Touchable';
+import { CreditLink } from '../../../components/TextLink';
 import { listEverydayAmounts } from '../../../planning/money/everydayAmounts';
 import { describeRateSource, formatRate } from '../../../planning/money/rateFormat';
 import { convertAmount, type ActiveRate } from '../../../planning/money/rates';
@@ -30,29 +29,16 @@ export function RateCard({
           {describeRateSource(rate)}
         </Text>
         {fetchedRate && <Text variant="caption">Banks and exchange desks will give you less.</Text>}
-        {credit && (
-          <Touchable
-            role="link"
-            label={credit.label}
-            onPress={() => openLink(credit.url)}
-            className="-mb-3 flex-row items-center gap-1 self-start"
-          >
-            <Text variant="caption" tone="primary" className="shrink">
-              {credit.label}
-            </Text>
-            <Icon name="open-outline" size={14} color="primary" />
-          </Touchable>
-        )}
+        {credit && <CreditLink {...credit} />}
       </View>
       <View className="gap-1.5 px-4 py-3">
         <Text variant="eyebrow">Everyday amounts</Text>
         {listEverydayAmounts(rate, home).map((amount) => (
-          <View key={amount} accessible className="flex-row flex-wrap justify-between gap-x-3">
-            <Text>{formatMoney(amount, local)}</Text>
-            <Text variant="label" tone="navy">
-              {formatMoney(convertAmount(amount, local, rate), home)}
-            </Text>
-          </View>
+          <FactRow
+            key={amount}
+            label={formatMoney(amount, local)}
+            value={formatMoney(convertAmount(amount, local, rate), home)}
+          />
         ))}
       </View>
     </RowCard>

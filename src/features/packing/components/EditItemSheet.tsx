@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { AccessibilityInfo } from 'react-native';
 import { RowCard } from '../../../components/Card';
-import { Button } from '../../../components/Button';
 import { showToast } from '../../../components/feedback/feedbackStore';
 import { IconButton } from '../../../components/IconButton';
 import { ListRow } from '../../../components/ListRow';
+import { RemoveButton } from '../../../components/RemoveButton';
 import { CATEGORY_LABELS } from '../../../model/packing';
 import type { Trip } from '../../../model/trip';
 import {
@@ -89,12 +89,7 @@ export function EditItemSheet({ trip, entry, onClose }: EditItemSheetProps): Rea
           />
         </RowCard>
       )}
-      <Button
-        variant="dangerText"
-        icon="trash-outline"
-        label="Remove from list"
-        onPress={handleRemove}
-      />
+      <RemoveButton label="Remove from list" onPress={handleRemove} />
     </ItemSheet>
   );
 }

@@ -1,10 +1,8 @@
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { useReorderableDrag } from 'react-native-reorderable-list';
-import { Icon } from '../../../components/Icon';
 import { IconButton } from '../../../components/IconButton';
-import { Text } from '../../../components/Text';
 import { TickRow } from '../../../components/TickRow';
+import { joinDetails } from '../../../model/text';
 import { formatItemWeight, type Units } from '../../../model/units';
 import { getEntryWeightG } from '../../../planning/packing/bagWeights';
 import {
@@ -12,6 +10,7 @@ import {
   isRefusedInCabin,
   type PackingEntry,
 } from '../../../planning/packing/packingList';
+import { DragHandle } from './DragHandle';
 
 interface ItemRowProps {
   entry: PackingEntry;
@@ -30,23 +29,7 @@ function describeEntry(entry: PackingEntry, units: Units): string {
     entry.isLiquid && entry.bag === 'carry' && 'Up to 100 ml',
     entry.source === 'auto' && entry.reason === undefined && 'No longer suggested',
   ];
-  return details.filter(Boolean).join(' · ');
-}
-
-/** Hidden from screen readers and keyboards, which reorder from the item's sheet. */
-function DragHandle(): ReactElement {
-  const startDrag = useReorderableDrag();
-  return (
-    <View
-      aria-hidden
-      testID="drag-handle"
-      onStartShouldSetResponder={() => true}
-      onResponderGrant={startDrag}
-      className="h-target w-target items-center justify-center web:cursor-grab web:touch-none"
-    >
-      <Icon name="reorder-two" size={22} />
-    </View>
-  );
+  return joinDetails(details);
 }
 
 export const ItemRow = memo(function ItemRow({
@@ -62,6 +45,7 @@ export const ItemRow = memo(function ItemRow({
       <TickRow
         title={entry.name}
         detail={describeEntry(entry, units)}
+        warning={warning}
         isChecked={entry.packed}
         onChange={(isPacked) => onTick(entry, isPacked)}
         trailing={
@@ -75,13 +59,7 @@ export const ItemRow = memo(function ItemRow({
             <DragHandle />
           </View>
         }
-      >
-        {warning && (
-          <Text variant="caption" tone="warn">
-            {warning}
-          </Text>
-        )}
-      </TickRow>
+      />
     </View>
   );
 });

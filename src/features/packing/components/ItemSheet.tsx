@@ -1,5 +1,5 @@
 import type { PropsWithChildren, ReactElement } from 'react';
-import { object, string } from 'yup';
+import { number, object, string } from 'yup';
 import { RowCard } from '../../../components/Card';
 import { RadioChips } from '../../../components/Chips';
 import { SelectField } from '../../../components/fields/SelectField';
@@ -57,6 +57,7 @@ export function ItemSheet({
       weight: unitWeightG > 0 ? formatWeightInput(unitWeightG, unit) : '',
     },
     schema: object({
+      qty: number(),
       name: string().trim().required('Enter a name for the item.'),
       weight: createWeightRule(unit, 0, MAX_ITEM_WEIGHT_G),
     }),
@@ -89,6 +90,7 @@ export function ItemSheet({
             inputUnit="in all"
             min={1}
             max={MAX_QUANTITY}
+            isInForm
             {...form.bind('qty')}
           />
           {isWearable && (

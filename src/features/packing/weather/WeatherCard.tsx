@@ -3,9 +3,8 @@ import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { FoldingCard } from '../../../components/FoldingCard';
 import { IconButton } from '../../../components/IconButton';
-import { openLink } from '../../../components/openLink';
 import { Text } from '../../../components/Text';
-import { Touchable } from '../../../components/Touchable';
+import { CreditLink } from '../../../components/TextLink';
 import { joinSentences } from '../../../model/text';
 import type { TripWeather, WeatherRequest } from '../../../planning/weather/tripWeather';
 import { useIsOffline } from '../../../services/connectivity';
@@ -85,16 +84,9 @@ export const WeatherCard = memo(function WeatherCard({
           )}
         </View>
         {credit && (
-          <Touchable
-            role="link"
-            label={credit.label}
-            onPress={() => openLink(credit.url)}
-            className="-mt-3 justify-center self-start px-4"
-          >
-            <Text variant="caption" tone="primary">
-              {credit.label}
-            </Text>
-          </Touchable>
+          <View className="-mt-3 px-4">
+            <CreditLink {...credit} />
+          </View>
         )}
       </View>
     </FoldingCard>

@@ -4,6 +4,7 @@ import { RowCard } from '../../../components/Card';
 import { RadioChips, type Choice } from '../../../components/Chips';
 import { ListRow } from '../../../components/ListRow';
 import { Text } from '../../../components/Text';
+import { joinDetails } from '../../../model/text';
 import type { Units } from '../../../model/units';
 import { getCountryName } from '../../../reference/places/countries';
 import { useAppStore, useProfile, useUnits } from '../../../store/hooks';
@@ -19,9 +20,7 @@ export function ProfileCard(): ReactElement {
   const units = useUnits();
   const { updateProfile } = useAppStore();
   const [isEditing, setIsEditing] = useState(false);
-  const summary = [name, homeCountry && getCountryName(homeCountry), homeCurrency]
-    .filter(Boolean)
-    .join(' · ');
+  const summary = joinDetails([name, homeCountry && getCountryName(homeCountry), homeCurrency]);
   return (
     <>
       <RowCard>

@@ -15,13 +15,13 @@ export function ProfileSheet({ onClose }: { onClose: () => void }): ReactElement
     initialValues: { name, homeCountry, homeCurrency },
     schema: object(),
     onSubmit(values) {
-      updateProfile((profile) => ({
+      const isSaved = updateProfile((profile) => ({
         ...profile,
         name: values.name.trim(),
         homeCountry: values.homeCountry || undefined,
         homeCurrency: values.homeCurrency || undefined,
       }));
-      onClose();
+      if (isSaved) onClose();
     },
   });
   const hasHome = form.values.homeCountry !== '' || form.values.homeCurrency !== '';

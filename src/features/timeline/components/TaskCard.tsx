@@ -1,11 +1,11 @@
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { CARD_CLASSES } from '../../../components/Card';
-import { Icon, type IconName } from '../../../components/Icon';
+import { Icon } from '../../../components/Icon';
 import { openLink } from '../../../components/openLink';
 import { StatusBadge } from '../../../components/StatusBadge';
 import { areTaskPropsEqual, TaskStateRow } from '../../../components/TaskRow';
-import { Text } from '../../../components/Text';
+import { TextLink } from '../../../components/TextLink';
 import { Touchable } from '../../../components/Touchable';
 import { formatWeekdayDate } from '../../../model/dateFormat';
 import type { IsoDate } from '../../../model/dates';
@@ -14,28 +14,6 @@ import { REMINDER_CLOCK_TIME } from '../../../planning/reminders/reminderTime';
 import type { TimelineTask } from '../../../planning/timeline/timeline';
 import { SHADOWS } from '../../../theme/tokens';
 import type { TaskActions } from '../useTaskActions';
-
-interface FooterLinkProps {
-  label: string;
-  taskTitle: string;
-  icon: IconName;
-  onPress: () => void;
-}
-
-function FooterLink({ label, taskTitle, icon, onPress }: FooterLinkProps): ReactElement {
-  return (
-    <Touchable
-      label={`${label}: ${taskTitle}`}
-      onPress={onPress}
-      className="max-w-full flex-row items-center gap-1"
-    >
-      <Text variant="caption" tone="primary" className="shrink">
-        {label}
-      </Text>
-      <Icon name={icon} size={14} color="primary" />
-    </Touchable>
-  );
-}
 
 interface TaskCardProps {
   tripId: string;
@@ -54,25 +32,25 @@ function TaskFooter({ task, reminderDate, actions }: TaskCardProps): ReactElemen
     <View className="flex-row items-end border-t border-edge pl-4">
       <View className="flex-1 flex-row flex-wrap gap-x-4">
         {section && (
-          <FooterLink
+          <TextLink
             label={SECTION_TITLES[section]}
-            taskTitle={title}
+            accessibilityLabel={`${SECTION_TITLES[section]}: ${title}`}
             icon="chevron-forward"
             onPress={() => actions.openSection(section)}
           />
         )}
         {url ? (
-          <FooterLink
+          <TextLink
             label="Official page"
-            taskTitle={title}
+            accessibilityLabel={`Official page: ${title}`}
             icon="open-outline"
             onPress={() => openLink(url)}
           />
         ) : null}
         {source === 'user' && (
-          <FooterLink
+          <TextLink
             label="Edit"
-            taskTitle={title}
+            accessibilityLabel={`Edit: ${title}`}
             icon="create-outline"
             onPress={() => actions.editTask(task.id)}
           />

@@ -1,16 +1,17 @@
 import type { ReactElement } from 'react';
 import { object, string } from 'yup';
-import { Button } from '../../../components/Button';
 import type { Choice } from '../../../components/Chips';
 import { showToast } from '../../../components/feedback/feedbackStore';
+import { createDateRule } from '../../../components/fields/dateRule';
 import { DateTimeField } from '../../../components/fields/DateTimeField';
 import { SelectField } from '../../../components/fields/SelectField';
 import { TextField } from '../../../components/fields/TextField';
 import { useForm } from '../../../components/fields/useForm';
 import { FormSheet } from '../../../components/layout/FormSheet';
+import { RemoveButton } from '../../../components/RemoveButton';
 import { removeById } from '../../../model/collections';
 import { formatDayMonth, formatWeekdayDate } from '../../../model/dateFormat';
-import { isIsoDate, type IsoDate } from '../../../model/dates';
+import type { IsoDate } from '../../../model/dates';
 import type { Milestone, Task } from '../../../model/task';
 import type { Trip } from '../../../model/trip';
 import {
@@ -36,7 +37,7 @@ const taskFormSchema = object({
   title: string().trim().required('Say what needs doing.'),
   dueDate: string().when('timing', {
     is: 'date',
-    then: (schema) => schema.test('date', 'Choose a date.', (date = '') => isIsoDate(date)),
+    then: () => createDateRule().required('Choose a date.'),
   }),
 });
 
@@ -123,14 +124,7 @@ export function TaskForm({ trip, taskId, onClose }: TaskFormProps): ReactElement
         <DateTimeField mode="date" label="Date" {...form.bind('dueDate')} />
       )}
       <TextField multiline label="Note (optional)" {...form.bind('reason')} />
-      {storedTask && (
-        <Button
-          variant="dangerText"
-          icon="trash-outline"
-          label="Delete task"
-          onPress={() => deleteTask(storedTask)}
-        />
-      )}
+      {storedTask && <RemoveButton label="Delete task" onPress={() => deleteTask(storedTask)} />}
     </FormSheet>
   );
 }

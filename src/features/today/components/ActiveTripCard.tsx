@@ -8,6 +8,7 @@ import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
 import { formatWeekdayDate } from '../../../model/dateFormat';
 import { SECTION_TITLES, type Section } from '../../../model/section';
+import { joinDetails, joinPhrases } from '../../../model/text';
 import type { Trip } from '../../../model/trip';
 import {
   ENTRY_KIND_LABELS,
@@ -21,7 +22,7 @@ const SHORTCUT_SECTIONS: Section[] = ['DepartureDay', 'Itinerary', 'Emergency'];
 function describeEntry(entry: ItineraryEntry): string {
   if (entry.kind !== 'flight') return entry.booking.address ?? '';
   const { flightNo, fromAirport, toAirport } = entry.flight.leg;
-  return [flightNo, `${fromAirport} to ${toAirport}`].filter(Boolean).join(' · ');
+  return joinDetails([flightNo, `${fromAirport} to ${toAirport}`]);
 }
 
 function NextEntryRow({
@@ -36,7 +37,7 @@ function NextEntryRow({
   const detail = describeEntry(entry);
   return (
     <Touchable
-      label={[eyebrow, entry.title, date, entry.time, detail].filter(Boolean).join(', ')}
+      label={joinPhrases([eyebrow, entry.title, date, entry.time, detail])}
       onPress={onPress}
       className="flex-row items-center gap-3 p-4"
     >

@@ -16,6 +16,7 @@ interface AgendaRowProps {
 export const AgendaRow = memo(function AgendaRow({ task, isLast }: AgendaRowProps): ReactElement {
   const navigation = useNavigation();
   const { tripId, tripName, title, section = 'Timeline', isLate, date } = task;
+  const tripLabel = isLate ? `${tripName} · due ${formatDayMonth(date)}` : tripName;
   return (
     <View
       className={`mx-gutter border-x border-b border-edge bg-card ${isLast ? 'rounded-b-card' : ''}`}
@@ -23,6 +24,7 @@ export const AgendaRow = memo(function AgendaRow({ task, isLast }: AgendaRowProp
       <TaskStateRow
         tripId={tripId}
         task={task}
+        spokenDetail={tripLabel}
         offersUndo
         trailing={
           <IconButton
@@ -34,7 +36,7 @@ export const AgendaRow = memo(function AgendaRow({ task, isLast }: AgendaRowProp
         }
       >
         <Text variant="badge" tone={isLate ? 'fail' : 'navy'}>
-          {isLate ? `${tripName} · due ${formatDayMonth(date)}` : tripName}
+          {tripLabel}
         </Text>
       </TaskStateRow>
     </View>

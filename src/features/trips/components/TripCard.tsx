@@ -8,7 +8,7 @@ import { StatusBadge } from '../../../components/StatusBadge';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
 import { formatShortMonth, getDayOfMonth } from '../../../model/dateFormat';
-import { formatCount } from '../../../model/text';
+import { formatCount, joinPhrases } from '../../../model/text';
 import type { Trip } from '../../../model/trip';
 import { formatCountdown } from '../../../planning/route/countdown';
 import { formatTripDates, getTripPhase } from '../../../planning/route/tripDates';
@@ -35,7 +35,7 @@ export const TripCard = memo(function TripCard({ trip, onOpenMenu }: TripCardPro
   return (
     <View className={`mx-gutter mb-3 ${CARD_CLASSES}`} style={SHADOWS.card}>
       <Touchable
-        label={[trip.name, destination, dates, countdown, openTasks].filter(Boolean).join(', ')}
+        label={joinPhrases([trip.name, destination, dates, countdown, openTasks])}
         onPress={() => navigation.navigate('Overview', { tripId: trip.id })}
         className="flex-row gap-3.5 p-4"
       >

@@ -7,6 +7,7 @@ import { Sheet } from '../../../components/layout/Sheet';
 import { ListRow } from '../../../components/ListRow';
 import type { Trip } from '../../../model/trip';
 import type { RootStackParamList } from '../../../routes';
+import { deleteGeneratedFiles } from '../../../services/files';
 import { useAppStore } from '../../../store/hooks';
 
 interface TripMenuProps {
@@ -34,9 +35,11 @@ export function TripMenu({ trip, onClose }: TripMenuProps): ReactElement {
     if (!isConfirmed) return;
     onClose();
     deleteTrip(trip.id);
-    // Cached weather and rates record where and when the trip was.
-    queryClient.clear();
     showToast({ message: 'Trip deleted' });
+    // Cached replies and exported files record where and when the trip was.
+    queryClient.removeQueries({ type: 'inactive' });
+    queryClient.getMutationCache().clear();
+    deleteGeneratedFiles();
   }
 
   return (

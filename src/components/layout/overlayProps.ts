@@ -1,0 +1,7 @@
+import type { PropsWithChildren } from 'react';
+
+export interface OverlayProps extends PropsWithChildren {
+  label: string;
+  onClose: () => void;
+  onShow?: () => void;
+}
