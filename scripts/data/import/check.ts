@@ -1,6 +1,7 @@
 import { tuple, type Schema } from 'yup';
 import { createListField, numberField, textField } from '../../../src/model/schemaFields';
 import { findCurrentOrFormerAirport } from '../../../src/reference/import/formerAirports';
+import { isKnownZone } from '../../../src/reference/places/timeZones';
 import type { SubjectCheck } from '../datasetCheck';
 import { recordSchemas as placeSchemas } from '../places/check';
 
@@ -8,6 +9,12 @@ const codeField = textField.test(
   'airport-code',
   '${path} is not a current or former airport: ${value}',
   (code) => findCurrentOrFormerAirport(code) !== undefined,
+);
+
+const zoneField = textField.test(
+  'time-zone',
+  '${path} is not a bundled zone: ${value}',
+  isKnownZone,
 );
 
 export const recordSchemas: SubjectCheck['recordSchemas'] = {
@@ -19,4 +26,5 @@ export const recordSchemas: SubjectCheck['recordSchemas'] = {
     createListField(codeField).min(1),
     createListField(textField.matches(/^[a-z]+( [a-z]+)*$/)).min(1),
   ]),
+  'import/windowsZones.json': tuple([textField, zoneField]),
 };

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { buildLeg, buildTrip } from '../../../dev/samples/builders';
-import { readFixture, readReservations } from '../../../test/support/confirmations';
+import { readFixture } from '../../../test/support/confirmations';
+import { readReservations } from '../../../test/support/reservations';
 import { tripSchema, type Trip } from '../../model/trip';
 import { applyImport, outlineTrip } from './applyImport';
 import { buildReviewItems, listCompleteEntries, listMissingFields } from './reviewItems';

@@ -24,6 +24,9 @@ const MAX_SPEED_KMH = 1500;
 const MIN_SPEED_KMH = 650;
 const MAX_GROUND_HOURS = 6;
 
+/** Crossing the date line, a flight can land the day before it leaves or two days after. */
+export const ARRIVAL_DAY_OFFSETS = [-1, 0, 1, 2];
+
 /** The first year of the bundled time-zone rules. */
 const FIRST_ZONE_RULE_YEAR = 2015;
 
@@ -118,15 +121,22 @@ export function listPossibleArrivalDates(flight: FlightReservation): IsoDate[] |
 
   const distanceKm = getDistanceKm(from, to);
   const departure = toInstant(joinDateTime(depDate, depTime), from.tz);
-  return [-1, 0, 1, 2]
-    .map((dayCount) => addDays(depDate, dayCount))
-    .filter((arrDate) => {
-      const arrival = toInstant(joinDateTime(arrDate, arrTime), to.tz);
-      const hours = countMinutesBetween(departure, arrival) / MINUTES_PER_HOUR;
-      return (
-        hours > distanceKm / MAX_SPEED_KMH && hours <= distanceKm / MIN_SPEED_KMH + MAX_GROUND_HOURS
-      );
-    });
+  return ARRIVAL_DAY_OFFSETS.map((dayCount) => addDays(depDate, dayCount)).filter((arrDate) => {
+    const arrival = toInstant(joinDateTime(arrDate, arrTime), to.tz);
+    const hours = countMinutesBetween(departure, arrival) / MINUTES_PER_HOUR;
+    return (
+      hours > distanceKm / MAX_SPEED_KMH && hours <= distanceKm / MIN_SPEED_KMH + MAX_GROUND_HOURS
+    );
+  });
+}
+
+/** For a source that dates only the arrival: the date on which the duration fits the distance. */
+export function deriveDepartureDate(flight: FlightReservation): IsoDate | undefined {
+  const { arrDate } = flight;
+  if (!arrDate) return undefined;
+  return ARRIVAL_DAY_OFFSETS.map((dayCount) => addDays(arrDate, -dayCount)).find((depDate) =>
+    listPossibleArrivalDates({ ...flight, depDate })?.includes(arrDate),
+  );
 }
 
 /** Derives an omitted or impossible arrival date, and drops an arrival that no date makes possible. */

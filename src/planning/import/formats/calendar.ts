@@ -1,26 +1,31 @@
 import ICAL from 'ical.js';
-import { joinDateTime, type Instant } from '../../../model/dates';
+import { addDays, joinDateTime, type Instant } from '../../../model/dates';
+import { toIanaZone } from '../../../reference/import/windowsZones';
 import { isKnownZone, toInstant } from '../../../reference/places/timeZones';
 import { cleanText } from '../fieldValues';
 import { parseTimestamp, toAirportTime, type DateAndTime } from '../flightTimes';
 import { parseOrFail } from '../importFailure';
 import { areCompatible, preferEarlier } from '../mergeReservations';
-import type {
-  FlightReservation,
-  LodgingReservation,
-  ReadContext,
-  Reservation,
+import {
+  findOnlyValue,
+  type FlightReservation,
+  type LodgingReservation,
+  type ReadContext,
+  type Reservation,
 } from '../reservation';
 import { isAboutGroundTravel, readFlights, readSingleFlight } from '../text/readFlights';
 import { readLodgingDetails, readLodgings } from '../text/readLodgings';
 import { tokenize } from '../text/tokenize';
-import type { Line } from '../text/tokens';
+import { listTokens, type Line, type Role } from '../text/tokens';
 import { parseJson } from './json';
 import { readSchemaOrg } from './schemaOrg';
 
 const MS_PER_SECOND = 1000;
+/** Spaces before a folded line belong to its value. */
+const TRAILING_SPACES = /[ \t]{1,80}$(?!\n[ \t])/gm;
+const LOWER_CASE_TIMESTAMP = /\d{8}t\d{6}z?/g;
 /** Roles in a summary that make the event a reminder about a flight, not the flight itself. */
-const REMINDER_ROLES: unknown[] = ['boarding', 'checkIn', 'unrelated'];
+const REMINDER_ROLES: (Role | undefined)[] = ['boarding', 'checkIn', 'unrelated'];
 
 interface EventTime extends DateAndTime {
   /** `floating` is a local time without a zone, and also a date without a time. */
@@ -44,17 +49,14 @@ function readEventTime(time: ICAL.Time | null, zoneName: unknown): EventTime {
   const { date, time: clockTime } = parseTimestamp(time?.toString());
   const written = { date, time: clockTime };
   if (!time || !date || !clockTime) return { ...written, zone: 'floating' };
-  const isResolved = time.zone !== ICAL.Timezone.localTimezone;
   if (time.zone === ICAL.Timezone.utcTimezone)
     return { ...written, zone: 'utc', instant: time.toUnixTime() * MS_PER_SECOND };
   if (typeof zoneName !== 'string') return { ...written, zone: 'floating' };
-  if (isKnownZone(zoneName))
-    return {
-      ...written,
-      zone: 'named',
-      instant: toInstant(joinDateTime(date, clockTime), zoneName),
-    };
-  const canExpand = isResolved && hasOnlyYearlyRules(time.zone.component);
+  const zone = toIanaZone(zoneName);
+  if (isKnownZone(zone))
+    return { ...written, zone: 'named', instant: toInstant(joinDateTime(date, clockTime), zone) };
+  const isDefinedInFile = time.zone !== ICAL.Timezone.localTimezone;
+  const canExpand = isDefinedInFile && hasOnlyYearlyRules(time.zone.component);
   return {
     ...written,
     zone: 'named',
@@ -66,7 +68,8 @@ function readEventTime(time: ICAL.Time | null, zoneName: unknown): EventTime {
 function hasOnlyYearlyRules(zone: ICAL.Component): boolean {
   return zone
     .getAllSubcomponents()
-    .every((period) => /^null$|FREQ=YEARLY/.test(String(period.getFirstPropertyValue('rrule'))));
+    .map((period) => period.getFirstPropertyValue('rrule'))
+    .every((rule) => !(rule instanceof ICAL.Recur) || rule.freq === 'YEARLY');
 }
 
 function listEvents(calendar: ICAL.Component): CalendarEvent[] {
@@ -103,8 +106,8 @@ function listEvents(calendar: ICAL.Component): CalendarEvent[] {
 function parseEvents(text: string): CalendarEvent[] {
   // ical.js rejects trailing spaces, and reads a time that ends in a lower-case "z" as local.
   const source = text
-    .replace(/[ \t]{1,80}$(?!\n[ \t])/gm, '')
-    .replace(/\d{8}t\d{6}z?/g, (timestamp) => timestamp.toUpperCase());
+    .replace(TRAILING_SPACES, '')
+    .replace(LOWER_CASE_TIMESTAMP, (timestamp) => timestamp.toUpperCase());
   const parsed = ICAL.parse(source);
   const calendars: unknown[][] = typeof parsed[0] === 'string' ? [parsed] : parsed;
   return calendars.flatMap((calendar) => listEvents(new ICAL.Component(calendar)));
@@ -152,6 +155,17 @@ function readLodgingEvent(event: CalendarEvent, lines: Line[]): LodgingReservati
   ];
 }
 
+/** In an event about one flight, a date before the event is when it was booked or exported. */
+function markEarlierDates(lines: Line[], { start }: CalendarEvent): void {
+  const flightNo = findOnlyValue(listTokens(lines, 'flight').map(({ value }) => value));
+  if (!flightNo || !start.date) return;
+  // The event's zone can be a day ahead of the airport's.
+  const earliestDate = addDays(start.date, -1);
+  for (const date of listTokens(lines, 'date')) {
+    if (date.value && date.value < earliestDate) date.role ??= 'issued';
+  }
+}
+
 function readEvent(event: CalendarEvent, outerContext: ReadContext): Reservation[] {
   const context = {
     ...outerContext,
@@ -161,6 +175,7 @@ function readEvent(event: CalendarEvent, outerContext: ReadContext): Reservation
   if (markedUp.length > 0) return markedUp;
 
   const lines = tokenize([event.summary, event.location, event.description].join('\n'), context);
+  markEarlierDates(lines, event);
   const flights = readFlights(lines, context);
   const isReminder = lines[0]?.tokens.some(({ role }) => REMINDER_ROLES.includes(role));
   if (flights.length > 1 || (flights.length === 1 && isReminder)) return flights;

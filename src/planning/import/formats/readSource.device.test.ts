@@ -1,5 +1,6 @@
 import NativeBlob from 'react-native/Libraries/Blob/Blob';
-import { readFixture, readReservations } from '../../../../test/support/confirmations';
+import { readFixture } from '../../../../test/support/confirmations';
+import { readReservations } from '../../../../test/support/reservations';
 
 const NodeBlob = globalThis.Blob;
 

@@ -1,6 +1,7 @@
 import { encode } from 'bcbp';
 import { zipSync } from 'fflate';
-import { readFixture, readReservations } from '../../../../test/support/confirmations';
+import { readFixture } from '../../../../test/support/confirmations';
+import { readReservations } from '../../../../test/support/reservations';
 
 function buildFlightJson(flight: object) {
   return JSON.stringify({
@@ -72,6 +73,27 @@ describe('schema.org', () => {
     expect(await readReservations(`[${json},${json}]`)).toHaveLength(1);
   });
 
+  test('follows the links of a JSON-LD graph', async () => {
+    const graph = [
+      {
+        '@type': 'FlightReservation',
+        reservationNumber: 'QX7T2M',
+        reservationFor: { '@id': '#flight' },
+      },
+      {
+        '@type': 'Flight',
+        '@id': '#flight',
+        flightNumber: 'LH400',
+        arrivalAirport: { '@id': '#jfk' },
+      },
+      { '@type': 'Airport', '@id': '#jfk', iataCode: 'JFK' },
+    ];
+
+    expect(await readReservations(JSON.stringify({ '@graph': graph }))).toMatchObject([
+      { flightNo: 'LH400', toAirport: 'JFK', confirmation: 'QX7T2M' },
+    ]);
+  });
+
   test('reads JSON-LD that has a trailing comma', async () => {
     const html = `<script type="application/ld+json">[${buildFlightJson({})},]</script>`;
 
@@ -90,6 +112,30 @@ describe('calendars', () => {
     const [flight] = await readReservations(buildCalendar(SUMMARY, ...lines));
 
     expect(flight).not.toHaveProperty('depTime');
+  });
+
+  test('knows a Windows zone that the file does not define', async () => {
+    const calendar = buildCalendar(SUMMARY, 'DTSTART;TZID="Eastern Standard Time":20270614T045000');
+
+    expect(await readReservations(calendar)).toMatchObject([{ depTime: '10:50' }]);
+  });
+
+  test('uses the rules in the file for a zone that is not bundled', async () => {
+    const calendar = readFixture('utc-and-windows-zone.ics').toString();
+
+    expect(await readReservations(calendar.replaceAll('Standard Time', 'Custom Time'))).toEqual(
+      await readReservations(calendar),
+    );
+  });
+
+  test('ignores a date in the description that precedes the event', async () => {
+    const calendar = buildCalendar(
+      SUMMARY,
+      'DTSTART:20270614T105000',
+      'DESCRIPTION:Synced 5 Jan 2027',
+    );
+
+    expect(await readReservations(calendar)).toMatchObject([{ depDate: '2027-06-14' }]);
   });
 
   test('derives the arrival from a duration', async () => {

@@ -104,9 +104,12 @@ function readLodging(reservation: JsonObject, context: ReadContext): LodgingRese
   };
 }
 
-/** Undefined for a node that is not a reservation. */
-function readNode(node: JsonObject, context: ReadContext): Reservation[] | undefined {
-  switch (getString(node['@type'])?.split(/[/:]/).at(-1)?.toLowerCase()) {
+function getTypeName(node: JsonObject): string | undefined {
+  return getString(node['@type'])?.split(/[/:]/).at(-1)?.toLowerCase();
+}
+
+function readNode(node: JsonObject, context: ReadContext): Reservation[] {
+  switch (getTypeName(node)) {
     case 'flightreservation':
       return listObjects(node.reservationfor).map((flight) => readFlight(flight, context));
     case 'flight':
@@ -114,26 +117,48 @@ function readNode(node: JsonObject, context: ReadContext): Reservation[] | undef
     case 'lodgingreservation':
       return [readLodging(node, context)];
     default:
-      return undefined;
+      return [];
+  }
+}
+
+/** Every object at any depth of `root`. A queue, because deep input would overflow the stack. */
+function listNodes(root: unknown): JsonObject[] {
+  const queue = [root];
+  for (const value of queue) {
+    if (typeof value !== 'object' || value === null) continue;
+    for (const child of Object.values(value)) queue.push(child);
+  }
+  return queue.filter(isJsonObject);
+}
+
+/** In a JSON-LD `@graph`, `{ "@id": "#flight" }` stands for the node that has that identifier. */
+function resolveLinks(nodes: JsonObject[]): void {
+  const isLink = (node: JsonObject): boolean =>
+    Object.keys(node).every((key) => key.startsWith('@'));
+  const targets = nodes.filter((node) => node['@id'] && !isLink(node));
+  const targetsById = new Map(targets.map((node) => [node['@id'], node]));
+  const resolveLink = (value: unknown): unknown =>
+    (isJsonObject(value) && isLink(value) && targetsById.get(value['@id'])) || value;
+  for (const node of nodes) {
+    for (const [key, value] of Object.entries(node))
+      node[key] = Array.isArray(value) ? value.map(resolveLink) : resolveLink(value);
   }
 }
 
 /** Finds schema.org reservations at any depth of `root`, which `parseJson` or microdata gave. */
 export function readSchemaOrg(root: unknown, context: ReadContext): Reservation[] {
-  const reservations: Reservation[] = [];
-  // A queue, because recursion would overflow the stack on deeply nested input.
-  const queue = [root];
-  for (const node of queue) {
-    if (Array.isArray(node)) node.forEach((item) => queue.push(item));
-    if (!isJsonObject(node)) continue;
-    const found = readNode(node, context);
-    const confirmation = cleanReference(getString(node.reservationnumber ?? node.reservationid));
-    const isCancelled = /cancell?ed$/i.test(getString(node.reservationstatus) ?? '') || undefined;
-    found?.forEach((item) => reservations.push({ ...item, confirmation, isCancelled }));
-    // An unclosed tag nests one reservation inside another.
-    for (const [key, child] of Object.entries(node)) {
-      if (!found || key !== 'reservationfor') queue.push(child);
-    }
-  }
-  return reservations;
+  const nodes = listNodes(root);
+  resolveLinks(nodes);
+  const reservedNodes = new Set(
+    nodes
+      .filter((node) => getTypeName(node) === 'flightreservation')
+      .flatMap((node) => listObjects(node.reservationfor)),
+  );
+  return nodes
+    .filter((node) => !reservedNodes.has(node))
+    .flatMap((node) => {
+      const confirmation = cleanReference(getString(node.reservationnumber ?? node.reservationid));
+      const isCancelled = /cancell?ed$/i.test(getString(node.reservationstatus) ?? '') || undefined;
+      return readNode(node, context).map((item) => ({ ...item, confirmation, isCancelled }));
+    });
 }

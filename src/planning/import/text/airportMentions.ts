@@ -4,8 +4,8 @@ import {
   type IndexedAirport,
 } from '../../../reference/import/airportNames';
 import { areNeighbours, haveCommonAirport } from './chooseAirport';
-import { getTextAfter, getTextBefore, type Line } from './tokens';
-import { AIRPORT_WORDS, WORDS_LIKE_AIRPORT_NAMES } from './vocabulary';
+import { getTextAfter, getTextBefore, type Line, type TextProfile } from './tokens';
+import { AIRPORT_WORDS, TIME_ZONE_ABBREVIATIONS, WORDS_LIKE_AIRPORT_NAMES } from './vocabulary';
 
 const MAX_NAME_WORD_COUNT = 4;
 /** Countries whose cities are written with a two-letter state, as in "Manchester, NH". */
@@ -13,6 +13,14 @@ const COUNTRIES_WITH_STATE_CODES = ['US', 'CA'];
 
 const AFTER_STOP_WORD = /\b(?:via|uber|(?:stop|change|connect|connection|transfer) (?:in|at)) $/;
 const AFTER_PERSON_WORD = /\b(?:mr|mrs|ms|dear|hi|hello|name|passenger|travell?er|air)[.:,]? +$/;
+const AFTER_TIME = /T \(?$/;
+/** A date, then perhaps the digit of its weekday. */
+const AFTER_DATE = /D {1,2}(?:\w {1,2})?$/;
+const WORD = /(?<![\w@])[a-z]+(?:'[a-z]+)?(?![\w@])/g;
+const GAP_WITHIN_NAME = /^(?:\.? |[-/.])$/;
+const GAP_BEFORE_DESCRIPTION = /^[-,./() ]{1,4}$/;
+const GAP_BEFORE_ALTERNATIVE = /^ ?[([]?$/;
+const BRACKETED_CODE = /^[([]...[)\]]/;
 const BEFORE_AIRLINE_WORD = /^ air(?:lines?|ways)?\b/;
 
 interface Word {
@@ -34,14 +42,11 @@ export interface Mention {
 
 function listWords({ masked }: Line): Word[] {
   const { byCode, byName } = getAirportNameIndex();
-  return [...masked.matchAll(/(?<![\w@])[a-z]+(?:'[a-z]+)?(?![\w@])/g)].flatMap((match) => {
+  return [...masked.matchAll(WORD)].flatMap((match) => {
     const text = match[0].replace("'", '');
     const [start, end] = [match.index, match.index + match[0].length];
     // Reservation systems print a route as one word after the date: "09JAN AMDAUH".
-    if (
-      text.length === 6 &&
-      /D {1,2}(?:\w {1,2})?$/.test(masked.slice(Math.max(0, start - 6), start))
-    ) {
+    if (text.length === 6 && AFTER_DATE.test(masked.slice(Math.max(0, start - 6), start))) {
       const halves = [
         { text: text.slice(0, 3), start, end: start + 3 },
         { text: text.slice(3), start: start + 3, end },
@@ -69,7 +74,7 @@ function findMentionStart(line: Line, words: Word[], index: number): Mention | u
   let name = '';
   let end = start;
   for (const [offset, word] of words.slice(index, index + MAX_NAME_WORD_COUNT).entries()) {
-    if (offset > 0 && !/^(?:\.? |[-/.])$/.test(line.masked.slice(end, word.start))) break;
+    if (offset > 0 && !GAP_WITHIN_NAME.test(line.masked.slice(end, word.start))) break;
     name = offset === 0 ? word.text : `${name} ${word.text}`;
     end = word.end;
     const candidates = WORDS_LIKE_AIRPORT_NAMES.has(name) ? undefined : byName.get(name);
@@ -95,7 +100,7 @@ function findMention(line: Line, words: Word[], index: number): Mention | undefi
   while (mention) {
     const word = words[index + mention.wordCount];
     const gap = line.masked.slice(mention.end, word?.start);
-    if (!word || !/^[-,./() ]{1,4}$/.test(gap)) break;
+    if (!word || !GAP_BEFORE_DESCRIPTION.test(gap)) break;
     const candidates = narrowCandidates(mention.candidates, word, gap);
     if (candidates.length === 0) break;
     // In "Delhi - New York", "New" starts another name, though it also describes Delhi.
@@ -111,13 +116,18 @@ function findMention(line: Line, words: Word[], index: number): Mention | undefi
 }
 
 export function isInBrackets(line: Line, { start, end }: Mention): boolean {
-  return /^[([]...[)\]]/.test(line.masked.slice(Math.max(0, start - 1), end + 1));
+  return BRACKETED_CODE.test(line.masked.slice(Math.max(0, start - 1), end + 1));
 }
 
-/** Rejects a match that is a person, an airline or a stop on the way. */
-function isAirportMention(line: Line, mention: Mention): boolean {
+/** Rejects a match that is a person, an airline, a time zone or a stop on the way. */
+function isAirportMention(line: Line, mention: Mention, profile: TextProfile): boolean {
+  const text = line.folded.slice(mention.start, mention.end);
   const before = getTextBefore(line, mention.start);
+  const isTimeZone =
+    AFTER_TIME.test(before) &&
+    (TIME_ZONE_ABBREVIATIONS.has(text) || (text === 'ist' && profile.usesIndianTime));
   return (
+    !isTimeZone &&
     !AFTER_STOP_WORD.test(before) &&
     (mention.hasCode || !AFTER_PERSON_WORD.test(before)) &&
     !BEFORE_AIRLINE_WORD.test(getTextAfter(line, mention.end))
@@ -126,7 +136,8 @@ function isAirportMention(line: Line, mention: Mention): boolean {
 
 /** Of the two parts of "Barcelona (GRO)" or "Girona (Barcelona)", the one that is the airport. */
 function findSpecificMention(line: Line, left: Mention, right: Mention): Mention | undefined {
-  if (left.hasCode || !/^ ?[([]?$/.test(line.masked.slice(left.end, right.start))) return undefined;
+  if (left.hasCode || !GAP_BEFORE_ALTERNATIVE.test(line.masked.slice(left.end, right.start)))
+    return undefined;
   if (right.hasCode && isInBrackets(line, right)) return right;
   const [[leftAirport], [rightAirport]] = [left.candidates, right.candidates];
   if (!leftAirport || !rightAirport || !areNeighbours(leftAirport, rightAirport)) return undefined;
@@ -134,13 +145,13 @@ function findSpecificMention(line: Line, left: Mention, right: Mention): Mention
 }
 
 /** Every run of words in the line that could name an airport. */
-export function listMentions(line: Line): Mention[] {
+export function listMentions(line: Line, profile: TextProfile): Mention[] {
   const words = listWords(line);
   const mentions: Mention[] = [];
   for (let index = 0; index < words.length;) {
     const mention = findMention(line, words, index);
     index += mention?.wordCount ?? 1;
-    if (!mention || !isAirportMention(line, mention)) continue;
+    if (!mention || !isAirportMention(line, mention, profile)) continue;
     const previous = mentions.at(-1);
     const specificMention = previous && findSpecificMention(line, previous, mention);
     if (specificMention)

@@ -1,7 +1,9 @@
-import { CELL_SEPARATOR } from './lines';
+import { removeDuplicates } from '../../../model/collections';
+import { CELL_SEPARATOR, splitCells } from './layout';
 import {
   filterTokens,
   getTextBefore,
+  hasToken,
   type Line,
   type Role,
   type Token,
@@ -18,15 +20,23 @@ import {
 
 type Label = TokenOf<'label'>;
 
+/** A full stop after up to three letters ends an abbreviation, such as "Dep.". */
 export const SENTENCE_END = /(?<!\b[a-z]{1,3})[.!?;] /;
 const DATE_HEADER = new RegExp(`^${MAIL_DATE_HEADER} ?:`);
 const OTHER_HEADER = new RegExp(`^(?:${MAIL_SUBJECT_HEADER} ?:|[a-z]{1,4} ?:.*@)`);
 const REPLY_HEADER = new RegExp(`\\b${REPLY_VERB}\\b.*:$`);
 const AFTER_DEADLINE_WORD = new RegExp(`(?<!T )\\b${DEADLINE_WORD} $`);
 const AFTER_START_WORD = new RegExp(`\\b${ORIGIN_WORD} $`);
+/** A word such as "Lounge", with no token between it and the time. */
 const AFTER_UNKNOWN_LABEL = new RegExp(`\\b(?!${TIME_WORD}\\b)[a-z]{4}[^A-Z]*$`);
+const GAP_BEFORE_TRAILING_LABEL = /^[ (]*$/;
+const HAS_DIGIT_OR_TIME = /[\dT]/;
+const HAS_DIGIT_OR_TOKEN = /[\dA-Z]/;
+/** The rest of "Boarding for this flight starts at", whose time is on the next line. */
+const UNFINISHED_SENTENCE = /^[^.T]*(?: at| on|:)$/;
 /** How many lines without values may separate labels from the values below them. */
 const MAX_LABEL_DISTANCE = 6;
+const MAX_HEADER_WORD_COUNT = 3;
 
 export function isScheduleRole(role: Role | undefined): boolean {
   return role === 'departure' || role === 'arrival';
@@ -53,7 +63,8 @@ function applyTrailingLabels({ tokens, masked }: Line): boolean {
     pairs.length === filterTokens(tokens, 'label').length &&
     pairs.every(
       ({ time, label }) =>
-        label?.kind === 'label' && /^[ (]*$/.test(masked.slice(time.end, label.start)),
+        label?.kind === 'label' &&
+        GAP_BEFORE_TRAILING_LABEL.test(masked.slice(time.end, label.start)),
     );
   if (isTrailing) pairs.forEach(({ time, label }) => applyRole(time, label?.role));
   return isTrailing;
@@ -65,7 +76,7 @@ function applyLeadingLabels({ tokens, masked }: Line): void {
   let coveredKinds: Token['kind'][] = [];
   for (const token of tokens) {
     const gap = masked.slice(label?.end, token.start);
-    if (SENTENCE_END.test(gap) || (label?.role === 'duration' && /[\dT]/.test(gap)))
+    if (SENTENCE_END.test(gap) || (label?.role === 'duration' && HAS_DIGIT_OR_TIME.test(gap)))
       label = undefined;
     // In "Check in for flight BA5 on 10 June" the date is the flight's.
     if (label?.role === 'checkIn' && token.kind === 'date' && gap.includes('F')) continue;
@@ -86,11 +97,13 @@ function applyLeadingLabels({ tokens, masked }: Line): void {
 function listHeaderRoles({ tokens, masked }: Line): Role[] {
   const labels = filterTokens(tokens, 'label');
   if (labels.length < tokens.length || /\d/.test(masked)) return [];
-  let cellEnd = 0;
-  return masked.split(CELL_SEPARATOR).flatMap((cell) => {
-    cellEnd += cell.length + CELL_SEPARATOR.length;
-    const isLabelCell = cell.includes('L') && cell.split(' ').length <= 3;
-    return (isLabelCell && labels.findLast(({ end }) => end < cellEnd)?.role) || [];
+  return splitCells(masked).flatMap(({ text, start, end }) => {
+    if (text.split(' ').length > MAX_HEADER_WORD_COUNT) return [];
+    const roles = labels
+      .filter((label) => label.start >= start && label.end <= end)
+      .map(({ role }) => role);
+    // "Departs / Arrives" heads two values, but "Check-in closes" heads one.
+    return roles.every(isScheduleRole) ? removeDuplicates(roles) : roles.slice(-1);
   });
 }
 
@@ -98,7 +111,7 @@ function listHeaderRoles({ tokens, masked }: Line): Role[] {
 function listOpenRoles({ tokens, masked }: Line): Role[] {
   if (!masked.endsWith('L')) {
     const label = filterTokens(tokens, 'label').at(-1);
-    return label && /^[^.T]*(?: at| on|:)$/.test(masked.slice(label.end)) ? [label.role] : [];
+    return label && UNFINISHED_SENTENCE.test(masked.slice(label.end)) ? [label.role] : [];
   }
   const labels = tokens.slice(tokens.findLastIndex(({ kind }) => kind !== 'label') + 1);
   const areColumns = masked.includes(CELL_SEPARATOR, labels[0]?.start);
@@ -124,7 +137,7 @@ function applyHeader(header: Header, line: Line): void {
   // A heading such as "Payment" or "Layover" says nothing about a flight that follows it.
   const isHeading =
     roles.length === 1 && ['unrelated', 'duration', 'issued'].includes(roles[0] ?? '');
-  if (isHeading && (distance > 1 || /[AF]/.test(line.masked))) return;
+  if (isHeading && (distance > 1 || hasToken(line, 'airport', 'flight'))) return;
 
   for (const token of line.tokens) {
     const usedCount = usedCounts[token.kind] ?? 0;
@@ -166,7 +179,7 @@ export function assignRoles(lines: Line[]): void {
         line.index - header.lineIndex <= MAX_LABEL_DISTANCE &&
         lines
           .slice(header.lineIndex + 1, line.index)
-          .every(({ masked }) => !/[\dA-Z]/.test(masked));
+          .every(({ masked }) => !HAS_DIGIT_OR_TOKEN.test(masked));
       const earlierRoles = continuesHeader ? (header?.roles ?? []) : [];
       header = {
         roles: [...earlierRoles.slice(-MAX_LABEL_DISTANCE), ...roles],
@@ -175,7 +188,7 @@ export function assignRoles(lines: Line[]): void {
       };
     } else if (line.tokens.length > 0 && isMailDateLine(lines, line)) {
       line.tokens.forEach((token) => applyRole(token, 'issued'));
-    } else if (line.masked.includes('L')) {
+    } else if (hasToken(line, 'label')) {
       if (!applyTrailingLabels(line)) applyLeadingLabels(line);
       const labelIndex = line.tokens.findIndex(({ kind }) => kind === 'label');
       if (header) applyHeader(header, { ...line, tokens: line.tokens.slice(0, labelIndex) });

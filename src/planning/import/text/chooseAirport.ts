@@ -20,7 +20,7 @@ export function areNeighbours(left: IndexedAirport, right: IndexedAirport): bool
 }
 
 /** True when a bare name can be taken to mean `main` and not `other`. */
-function isOvershadowed(other: IndexedAirport, main: IndexedAirport): boolean {
+function isNegligibleNamesake(other: IndexedAirport, main: IndexedAirport): boolean {
   if (other.lastYear !== undefined) return false;
   const [, , , , , , , , cityCodes] = other.record;
   // IATA gives Frankfurt the code of its main airport, FRA, but London a code of its own.
@@ -40,5 +40,5 @@ export function chooseAirport(
   const [main, ...others] = [...(inService.length > 0 ? inService : candidates)].sort(
     (left, right) => left.rank - right.rank,
   );
-  return main && others.every((other) => isOvershadowed(other, main)) ? main.iata : undefined;
+  return main && others.every((other) => isNegligibleNamesake(other, main)) ? main.iata : undefined;
 }

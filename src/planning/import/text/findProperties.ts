@@ -2,18 +2,26 @@ import { findCountryByName } from '../../../reference/places/searchCountries';
 import { cleanText } from '../fieldValues';
 import { areTitlesCompatible } from '../mergeReservations';
 import type { LodgingReservation } from '../reservation';
-import { CELL_SEPARATOR } from './lines';
+import { CELL_SEPARATOR } from './layout';
 import type { Line } from './tokens';
 import {
   ADDRESS_LABEL,
+  HOTEL_BRAND,
   LODGING_WORD,
   PERSON_LABEL,
   PROPERTY_LABEL,
   PROPERTY_PHRASE,
+  RENTAL_DESCRIPTION,
   STAY_WORD,
 } from './vocabulary';
 
-export type Property = Pick<LodgingReservation, 'title' | 'address' | 'phone'>;
+type ContactDetails = Pick<LodgingReservation, 'address' | 'phone'>;
+
+export interface Property {
+  details: ContactDetails & { title: string };
+  /** The line that names the property. */
+  lineIndex: number;
+}
 
 const MAX_TITLE_WORD_COUNT = 9;
 const MAX_ADDRESS_LINE_COUNT = 4;
@@ -21,13 +29,24 @@ const MAX_ADDRESS_LINE_COUNT = 4;
 const MAX_CONTACT_DISTANCE = 8;
 const MAX_PROPERTY_COUNT = 50;
 
+/** "Hotel:" or "Your booked property", as a whole cell or before a colon. */
 const TITLE_LABEL = new RegExp(
   `(?:^| {2})(?:(?:your|ihre?) (?:[a-z]+ )?)?${PROPERTY_LABEL}(?: ?: *| {2}|$)`,
 );
 const TITLE_PHRASE = new RegExp(`\\b${PROPERTY_PHRASE} (?:the (?=${LODGING_WORD}))?`);
+/** A new cell, a verb or preposition, a bracket, a dash, or punctuation other than that of "St.". */
 const TITLE_END = / {2}| (?:is|has|ist|was|from|for|on|vom|von)\b| \(| - |(?<!\bst)[.!,](?: |$)|$/;
 const EXPECTING_PHRASE = / (?:is expecting you|erwartet sie)\b/;
 const HAS_LODGING_WORD = new RegExp(`\\b${LODGING_WORD}\\b`);
+const HAS_HOTEL_BRAND = new RegExp(`\\b${HOTEL_BRAND}\\b`);
+/** "Entire home hosted by Yuki", which stands below the title of a holiday rental. */
+const RENTAL_SUBTITLE = new RegExp(`^${RENTAL_DESCRIPTION} hosted by\\b`);
+const SALUTATION = /\b(?:your?|dear|hi|hello)\b/;
+/** "Your stay at our hotel" names no hotel. */
+const GENERIC_TITLE = /^(?:any|our|no|this) /i;
+const HAS_FIELD = /[LDTR:]/;
+/** A field, a street that starts with its number, or a sentence. */
+const NOT_A_NAME = /[LDTR]|^\d|\.$/;
 const SENTENCE_OR_HEADING = new RegExp(
   `[:!?@]|\\b(?:${STAY_WORD}|your?|our|we|is|ihre?|thanks?|team|(?:confirm|book|reserv|buchung|polic|detail|info)[a-z]*)\\b`,
 );
@@ -37,6 +56,7 @@ const NOT_AN_ADDRESS = new RegExp(
   `[LDTR:@+$€£!?]|\\b(?:${STAY_WORD}|tel|phone|fax|www|adults?|eur|usd|gbp|stars?)\\b`,
 );
 const STREET_OR_POSTCODE = /[a-z]{3}[.,]? \d|\d[a-z]?,? [a-z]/;
+/** A number after "Tel" or "Phone", or a line that starts with "+". */
 const PHONE =
   /(?:\b(?:tel|phone|telephone|telefono?)[.: ]{1,4}|^(?=\+))([+(\d][-+\d ()./]{5,22}\d)/;
 
@@ -47,7 +67,7 @@ function findLabelledValue(lines: Line[], line: Line, label: RegExp): [string, L
   const value = line.original.slice(match.index + match[0].length);
   if (value) return [value, line];
   const nextLine = lines[line.index + 1];
-  return match.index === 0 && nextLine && !/[LDTR:]/.test(nextLine.masked)
+  return match.index === 0 && nextLine && !HAS_FIELD.test(nextLine.masked)
     ? [nextLine.original, nextLine]
     : undefined;
 }
@@ -65,7 +85,7 @@ function listAddressLines(lines: Line[], line: Line): string[] {
 }
 
 /** The address and phone number that follow `titleLine`. */
-export function findContactDetails(lines: Line[], titleLine: Line): Property {
+export function findContactDetails(lines: Line[], titleLine: Line): ContactDetails {
   const nearbyLines = lines.slice(titleLine.index + 1, titleLine.index + 1 + MAX_CONTACT_DISTANCE);
   // What follows the guest's name is the guest's own address and number.
   const personIndex = nearbyLines.findIndex(({ folded }) => PERSON_FIELD.test(folded));
@@ -90,34 +110,39 @@ function findTitleInSentence({ folded, original }: Line): string | undefined {
   return original.slice(start, start + folded.slice(start).search(TITLE_END));
 }
 
-function readProperty(lines: Line[], line: Line): Property | undefined {
-  const [labelledValue, titleLine = line] = findLabelledValue(lines, line, TITLE_LABEL) ?? [];
-  const isNameLine =
-    HAS_LODGING_WORD.test(line.folded) &&
-    line.folded.includes(' ') &&
-    !SENTENCE_OR_HEADING.test(line.folded) &&
-    !/[LDTR]|^\d|\.$/.test(line.masked);
-  const text =
-    labelledValue ?? findTitleInSentence(line) ?? (isNameLine ? line.original : undefined);
-  const title = cleanText(text?.split(CELL_SEPARATOR)[0]);
-  if (
-    !title ||
-    title.split(' ').length > MAX_TITLE_WORD_COUNT ||
-    /^(?:any|our|no|this) /i.test(title)
-  )
-    return undefined;
-  return { title, ...findContactDetails(lines, titleLine) };
+/** True for a line that could be a name on its own, and is not a sentence, heading or field. */
+function isNameLine({ folded, masked }: Line): boolean {
+  return folded.includes(' ') && !SENTENCE_OR_HEADING.test(folded) && !NOT_A_NAME.test(masked);
 }
 
-/** The distinct places to stay that the text names, each with the mention that has its address. */
+function findTitleOnOwnLine(lines: Line[], line: Line): string | undefined {
+  const isRentalTitle =
+    RENTAL_SUBTITLE.test(lines[line.index + 1]?.folded ?? '') && !SALUTATION.test(line.folded);
+  const isHotelName =
+    HAS_LODGING_WORD.test(line.folded) ||
+    (HAS_HOTEL_BRAND.test(line.folded) && listAddressLines(lines, line).length > 0);
+  return isRentalTitle || (isHotelName && isNameLine(line)) ? line.original : undefined;
+}
+
+function readProperty(lines: Line[], line: Line): Property | undefined {
+  const [labelledValue, titleLine = line] = findLabelledValue(lines, line, TITLE_LABEL) ?? [];
+  const text = labelledValue ?? findTitleInSentence(line) ?? findTitleOnOwnLine(lines, line);
+  const title = cleanText(text?.split(CELL_SEPARATOR)[0]);
+  if (!title || title.split(' ').length > MAX_TITLE_WORD_COUNT) return undefined;
+  if (GENERIC_TITLE.test(title) || RENTAL_SUBTITLE.test(line.folded)) return undefined;
+  return { details: { title, ...findContactDetails(lines, titleLine) }, lineIndex: line.index };
+}
+
+/** The distinct properties that the text names, each with the mention that has its address. */
 export function findProperties(lines: Line[]): Property[] {
   const properties: Property[] = [];
   for (const line of lines) {
     const property = properties.length < MAX_PROPERTY_COUNT && readProperty(lines, line);
     if (!property) continue;
-    const index = properties.findIndex(({ title }) => areTitlesCompatible(title, property.title));
+    const { title, address } = property.details;
+    const index = properties.findIndex(({ details }) => areTitlesCompatible(details.title, title));
     if (index < 0) properties.push(property);
-    else if (property.address && !properties[index]?.address) properties[index] = property;
+    else if (address && !properties[index]?.details.address) properties[index] = property;
   }
   return properties;
 }

@@ -1,12 +1,9 @@
 import { addDays, countDaysBetween, type ClockTime, type IsoDate } from '../../../model/dates';
-import { listPossibleArrivalDates } from '../flightTimes';
+import { ARRIVAL_DAY_OFFSETS, listPossibleArrivalDates } from '../flightTimes';
 import { findOnlyValue, type FlightReservation } from '../reservation';
 import { isScheduleRole } from './assignRoles';
 import { chooseAirport, haveCommonAirport } from './chooseAirport';
 import { filterTokens, type Token, type TokenOf } from './tokens';
-
-/** Crossing the date line, a flight can land the day before it leaves or two days after. */
-const ARRIVAL_DAY_RANGE = { min: -1, max: 2 };
 
 /** The mentions of the departure value and of the arrival value. */
 interface Pair<Value> {
@@ -38,20 +35,20 @@ function pairValues<Value extends Token>(
     else groups.push([token]);
   }
   const departures = groups.filter((group) => group.some(({ role }) => role === 'departure'));
-  const arrivals = groups.filter((group) => group.some(({ role }) => role === 'arrival'));
+  const arconflicts = groups.filter((group) => group.some(({ role }) => role === 'arrival'));
   const unlabelled = groups.filter(
-    (group) => !departures.includes(group) && !arrivals.includes(group),
+    (group) => !departures.includes(group) && !arconflicts.includes(group),
   );
-  const hasSurplus = groups.length > 2 || departures.length > 1 || arrivals.length > 1;
+  const hasSurplus = groups.length > 2 || departures.length > 1 || arconflicts.length > 1;
   if (hasSurplus)
     return {
       departure: findOnlyValue(departures),
-      arrival: findOnlyValue(arrivals),
+      arrival: findOnlyValue(arconflicts),
       hasConflict: true,
     };
 
   const departure = departures[0] ?? unlabelled.shift();
-  const arrival = arrivals[0] ?? unlabelled.shift();
+  const arrival = arconflicts[0] ?? unlabelled.shift();
   // A later label that reverses the written order belongs to the next flight, the one home.
   const isReversed = groups.length === 2 && arrival === groups[0] && !arrival?.[0]?.role;
   return { departure, arrival, hasConflict: isReversed };
@@ -62,21 +59,20 @@ function pairDates(tokens: TokenOf<'date'>[]): Pair<TokenOf<'date'>> {
   const [depDate, arrDate] = [pair.departure?.[0]?.value, pair.arrival?.[0]?.value];
   if (!pair.departure || !pair.arrival || depDate === arrDate) return pair;
   const dayCount = depDate && arrDate ? countDaysBetween(depDate, arrDate) : Infinity;
-  const isInRange = dayCount >= ARRIVAL_DAY_RANGE.min && dayCount <= ARRIVAL_DAY_RANGE.max;
-  return isInRange ? pair : { hasConflict: true };
+  return ARRIVAL_DAY_OFFSETS.includes(dayCount) ? pair : { hasConflict: true };
 }
 
 /** The best-supported numbers. Another airline's number on the same line is a codeshare. */
-function listRivalNumbers(flights: TokenOf<'flight'>[]): TokenOf<'flight'>[] {
+function listConflictingNumbers(flights: TokenOf<'flight'>[]): TokenOf<'flight'>[] {
   const confidence = Math.max(...flights.map((flight) => flight.confidence));
   const [best, ...others] = flights.filter((flight) => flight.confidence === confidence);
   if (!best) return [];
-  const rivals = others.filter(
+  const conflicts = others.filter(
     ({ value, lineIndex }) =>
       value !== best.value &&
       (lineIndex !== best.lineIndex || value.startsWith(best.value.slice(0, 2))),
   );
-  return [best, ...rivals];
+  return [best, ...conflicts];
 }
 
 /** True for the tokens that can describe a flight. */
@@ -86,7 +82,7 @@ export function isFlightToken({ kind, role }: Token): boolean {
 }
 
 export function collectEvidence(tokens: Token[]): FlightEvidence {
-  const numbers = listRivalNumbers(filterTokens(tokens, 'flight'));
+  const numbers = listConflictingNumbers(filterTokens(tokens, 'flight'));
   const airports = pairValues(filterTokens(tokens, 'airport'), (left, right) =>
     haveCommonAirport(left.candidates, right.candidates),
   );
@@ -146,6 +142,9 @@ function findTerminalSide(evidence: FlightEvidence, terminal: TokenOf<'terminal'
   if (sharesLine(times) && !isBesideAirport) return undefined;
   if (sideOfLine) return sideOfLine;
   if (airports.departure.includes(airport)) return 'departure';
+  const nextToken = tokens[tokens.indexOf(terminal) + 1];
+  const isWithinArrival = airports.arrival.some((mention) => mention === nextToken);
+  if (isBesideAirport && (terminal.isInBrackets || isWithinArrival)) return 'arrival';
   // After a route written as one phrase, "Terminal 5" may mean either end.
   const followsRoute = airports.departure.some((mention) => mention === tokens[airportIndex - 1]);
   return followsRoute || terminal.isOwnField ? undefined : 'arrival';

@@ -1,22 +1,32 @@
 import { normalizeText } from '../../../model/text';
+import { normalizeLayout } from './layout';
 import type { Line } from './tokens';
 
 /** A longer line is wrapped, which bounds the work for one line. */
 const LINE_CHUNK = /.{1,600}(?: |$)|.{600}/g;
 const INVISIBLE_CHARACTERS = /[\u00ad\u034f\u200b-\u200f\u202a-\u202e\u2060\ufe0f\ufeff]/g;
+const DASH = /[\u2010-\u2015\u2212]/;
+const ARROW_OR_PLANE = /[\u00bb\u203a\u2192\u21d2\u25b6\u25ba\u2708\u2794-\u27be\u27f6]/;
+const LAST_LATIN_CHARACTER = '\u1eff';
 const LINKS = /<?(?:https?:\/\/|mailto:)[^\s>]*>?/gi;
-
-/** Table cells end up separated by this, however the source separates them. */
-export const CELL_SEPARATOR = '  ';
+const CHAT_DATE = '\\d\\d?[/.]\\d\\d?(?:[/.]\\d{2,4})?';
+const CHAT_TIME = '\\d\\d?:\\d\\d(?::\\d\\d)?(?: [ap]m)?';
+const CHAT_TIMESTAMP = `(?:${CHAT_DATE},? ${CHAT_TIME}|${CHAT_TIME}, ${CHAT_DATE})`;
+/** "[08/01/2027, 18:42] Sam:" or "1/8/27, 6:42 PM - Sam:", which starts a copied chat message. */
+const CHAT_PREFIX = new RegExp(
+  `^(?:\\[${CHAT_TIMESTAMP}\\]|${CHAT_DATE}, ${CHAT_TIME} -) [^:\\n]{1,40}: `,
+  'gim',
+);
+const HORIZONTAL_RULE = /^[-=_ ]*$/;
 
 const foldedCharacters = new Map<string, string>();
 
 /** Maps a character to exactly one character, so that folding keeps offsets. */
 function foldCharacter(character: string): string {
-  if (/[\u2010-\u2015\u2212]/.test(character)) return '-';
-  if (/[\u00bb\u203a\u2192\u21d2\u25b6\u25ba\u2708\u2794-\u27be\u27f6]/.test(character)) return '>';
+  if (DASH.test(character)) return '-';
+  if (ARROW_OR_PLANE.test(character)) return '>';
   if (character === '\u2019') return "'";
-  if (character > '\u1eff') return character;
+  if (character > LAST_LATIN_CHARACTER) return character;
   const folded = foldedCharacters.get(character) ?? (normalizeText(character).charAt(0) || ' ');
   foldedCharacters.set(character, folded);
   return folded;
@@ -35,19 +45,18 @@ export function removeQuoting(text: string): string {
   return unifyLineEnds(text).replace(/^ {0,3}(?:> ?){1,20}/gm, '');
 }
 
-/** The non-empty lines of `text`, without links, emphasis marks or invisible characters. */
+/** The non-empty lines of `text`, without links, chat prefixes, emphasis marks or invisible characters. */
 export function splitLines(text: string): Line[] {
   const cleanText = removeQuoting(text)
     .normalize('NFKC')
     .replace(INVISIBLE_CHARACTERS, '')
     .replace(LINKS, ' ')
-    .replace(/\*/g, ' ')
-    .replace(/[ \t|•·]{2,}|[\t|•·]/g, CELL_SEPARATOR);
-  return cleanText
-    .split('\n')
+    .replace(CHAT_PREFIX, '')
+    .replaceAll('*', ' ');
+  return normalizeLayout(cleanText)
     .flatMap((line) => line.match(LINE_CHUNK) ?? [])
     .map((line) => line.trim())
-    .filter((line) => /[^-=_ ]/.test(line))
+    .filter((line) => !HORIZONTAL_RULE.test(line))
     .map((original, index) => {
       const folded = foldText(original);
       return { index, original, folded, masked: folded, tokens: [] };

@@ -1,6 +1,6 @@
 import { groupBy } from '../../../model/collections';
 import type { IsoDate } from '../../../model/dates';
-import { resolveArrivalDate } from '../flightTimes';
+import { deriveDepartureDate, resolveArrivalDate } from '../flightTimes';
 import { dropDisagreements, mergeReservations } from '../mergeReservations';
 import { findOnlyValue, type FlightReservation, type ReadContext } from '../reservation';
 import {
@@ -11,13 +11,14 @@ import {
 } from './interpretFlight';
 import { matchReferences } from './matchReferences';
 import { hasAirportCodes, segmentFlights } from './segmentFlights';
-import { CONFIDENCE, filterTokens, type Line, type TokenOf } from './tokens';
+import { CONFIDENCE, hasToken, listTokens, type Line, type TokenOf } from './tokens';
 import { AVIATION_WORD, CANCELLED_PHRASE, GROUND_TRAVEL_WORD } from './vocabulary';
 
 const MENTIONS_CANCELLATION = new RegExp(`\\b${CANCELLED_PHRASE}\\b`);
 const IS_CONDITIONAL = /\b(?:if|unless|when|wenn|falls|si)\b/;
 const MENTIONS_AVIATION = new RegExp(`\\b${AVIATION_WORD}\\b`);
 const MENTIONS_GROUND_TRAVEL = new RegExp(`\\b${GROUND_TRAVEL_WORD}\\b`);
+const RECORD_LOCATOR = /^\w{5,7}$/;
 
 const MAX_HEADING_DISTANCE = 8;
 const MAX_SINGLE_FLIGHT_TOKEN_COUNT = 60;
@@ -37,12 +38,14 @@ function isInLodgingSection(lines: Line[], lineIndex: number): boolean {
 
 /** An airline's own reference is the one that works at check-in, and an order number is not. */
 function listFlightReferences(lines: Line[]): TokenOf<'reference'>[] {
-  const references = lines
-    .flatMap(({ tokens }) => filterTokens(tokens, 'reference'))
-    .filter(({ lineIndex }) => !isInLodgingSection(lines, lineIndex));
+  const references = listTokens(lines, 'reference').filter(({ issuer, lineIndex }) =>
+    issuer ? issuer === 'airline' || issuer === 'agency' : !isInLodgingSection(lines, lineIndex),
+  );
+  const locators = references.filter(({ value }) => RECORD_LOCATOR.test(value));
   const preferences = [
-    references.filter(({ isAirlineReference }) => isAirlineReference),
-    references.filter(({ value }) => /^\w{5,7}$/.test(value)),
+    references.filter(({ issuer }) => issuer === 'airline'),
+    locators.filter(({ issuer }) => issuer !== 'agency'),
+    locators,
   ];
   return preferences.find(({ length }) => length > 0) ?? references;
 }
@@ -55,10 +58,10 @@ function findHeadingDate(
 ): IsoDate | undefined {
   const endIndex = passage.tokens[0]?.lineIndex ?? 0;
   const startIndex = (previousPassage?.tokens.at(-1)?.lineIndex ?? -1) + 1;
-  const dates = lines
-    .slice(Math.max(startIndex, endIndex - MAX_HEADING_DISTANCE), endIndex)
-    .flatMap(({ tokens }) => filterTokens(tokens, 'date'))
-    .filter(({ role }) => role === undefined || role === 'departure');
+  const headingLines = lines.slice(Math.max(startIndex, endIndex - MAX_HEADING_DISTANCE), endIndex);
+  const dates = listTokens(headingLines, 'date').filter(
+    ({ role }) => role === undefined || role === 'departure',
+  );
   return findOnlyValue(dates.map(({ value }) => value));
 }
 
@@ -117,11 +120,12 @@ export function readFlights(lines: Line[], context: ReadContext): FlightReservat
   const flights: FlightReservation[] = [];
   passages.forEach((passage, index) => {
     const flight = buildFlight(passage, context.referenceDate);
-    if (!passage.tokens.some(({ kind }) => kind === 'date')) {
+    if (!hasToken(passage, 'date')) {
       flight.depDate =
         findHeadingDate(lines, passage, passages[index - 1]) ??
         findConnectionDate(flight, flights.at(-1));
     }
+    flight.depDate ??= deriveDepartureDate(flight);
     const isCancelled = isMarkedCancelled(lines, passage) || undefined;
     flights.push(
       resolveArrivalDate({ ...flight, confirmation: confirmations[index], isCancelled }),

@@ -1,22 +1,20 @@
-import { readReservations } from '../../../../test/support/confirmations';
 import { TEST_TODAY } from '../../../../test/support/planContext';
+import { expectFields, readReservations } from '../../../../test/support/reservations';
 import { readConfirmation } from '../readConfirmation';
 
 const ROUTE = 'Flight BA117 LHR-JFK 14 June 2027';
 
-/** `expected` may hold undefined, for a field that must stay empty. */
-async function expectFields(text: string, expected: object) {
-  const reservations = await readReservations(text);
-  const fields = reservations.map((reservation) =>
-    Object.fromEntries(Object.keys(expected).map((name) => [name, reservation[name]])),
-  );
-  expect(fields).toEqual([expected]);
-}
-
 describe('times', () => {
-  test.each(['18:25', '6:25 PM', '6.25pm', '18h25', '18.25 Uhr', '1825'])('reads %s', (time) =>
-    expectFields(`${ROUTE}\nDeparture: ${time}`, { depTime: '18:25' }),
-  );
+  test.each([
+    '18:25',
+    '6:25 PM',
+    '6.25pm',
+    '18h25',
+    '18.25 Uhr',
+    '1825',
+    '6:25 in the evening',
+    '오후 6:25',
+  ])('reads %s', (time) => expectFields(`${ROUTE}\nDeparture: ${time}`, { depTime: '18:25' }));
 
   test.each([
     'Boarding 07:45',
@@ -36,12 +34,32 @@ describe('times', () => {
     'Lounge access 07:45',
     'Total 07.45 EUR',
     'Departure 07:45 UTC',
+    'Bag drop closes 40 min before departure at 07:45',
   ])('reads no flight time from %j', (text) =>
     expectFields(`${ROUTE}\n${text}`, { depTime: undefined, arrTime: undefined }),
   );
 
   test('drops two unlabelled times that no flight could join', () =>
     expectFields(`${ROUTE} 08:00 03:30`, { depTime: undefined, arrTime: undefined }));
+
+  test.each([
+    ['2:25-5:05pm', '14:25'],
+    ['11:25-2:05pm', '11:25'],
+  ])('reads the start of %s as %s', (range, depTime) =>
+    expectFields(`${ROUTE} ${range}`, { depTime }),
+  );
+
+  test('ends a sentence at the full stop after "pm"', () =>
+    expectFields(`${ROUTE} 2.25pm-5pm. Meet me around 5:45, my number is 0412 345 678`, {
+      depTime: '14:25',
+      arrTime: '17:00',
+    }));
+
+  test('keeps a flight without its three unlabelled times', () =>
+    expectFields('BA117 14 June 2027\nLHR 08:25  07:40  JFK 11:05', {
+      toAirport: 'JFK',
+      depTime: undefined,
+    }));
 
   test('drops a time on which two mentions of a flight disagree', () =>
     expectFields(`${ROUTE} 08:25 11:05\n${ROUTE} 08:40 11:05`, {
@@ -86,6 +104,15 @@ describe('dates', () => {
     expectFields(`Flight BA117 LHR-JFK ${text}`, { depDate }),
   );
 
+  test('derives the departure date from the arrival date', () =>
+    expectFields('BA112 JFK 18:30 LHR 06:30\nArrives 15 June 2027', { depDate: '2027-06-14' }));
+
+  test('does not date the return of a distant trip in the recent past', async () => {
+    const flights = await readReservations('BA117 LHR-JFK 1 Dec\nBA112 JFK-LHR 15 Dec');
+
+    expect(flights).toMatchObject([{ depDate: '2027-12-01' }, { depDate: '2027-12-15' }]);
+  });
+
   test('leaves a date that does not exist empty', () =>
     expectFields('Flight BA117 LHR-JFK 31 June 2027', { depDate: undefined }));
 
@@ -122,6 +149,24 @@ describe('airports', () => {
       toAirport: 'DUB',
     }));
 
+  test.each(['CDT', 'IST'])('does not take the time zone %s for an airport', (zone) =>
+    expectFields(`Flight AI101\nDeparts 06:15 ${zone}\nMumbai\nArrives 07:35 ${zone}\nAhmedabad`, {
+      fromAirport: 'BOM',
+      toAirport: 'AMD',
+    }),
+  );
+
+  test('reads IST after only one of two times as Istanbul', () =>
+    expectFields('TK717 14 June 06:55 DEL - 11:25 IST', { fromAirport: 'DEL', toAirport: 'IST' }));
+
+  test.each([
+    ['Geneva to Gatwick (North Terminal)', 'North'],
+    ['Geneva (GVA)\tBudapest Terminal 2B (BUD)', '2B'],
+    ['GVA\tLAX\nTerminal No : 1\tTerminal No : B', 'B'],
+  ])('reads the arrival terminal in %j', (text, arrTerminal) =>
+    expectFields(`Flight LX400 14 June\n${text}`, { arrTerminal }),
+  );
+
   test('leaves a terminal empty when it could belong to either end', () =>
     expectFields(`${ROUTE} 08:25 11:05\nTerminal 5`, {
       depTerminal: undefined,
@@ -135,8 +180,11 @@ describe('flight numbers', () => {
     ['EZY8571', 'U28571'],
     ['Delta 1234', 'DL1234'],
     ['United Airlines flight 110', 'UA110'],
+    ['Southwest Airlines\nFlight\n# 2214', 'WN2214'],
+    ['Southwest Airlines\nFlight 1', undefined],
+    ['Alaska Airlines or American Airlines\nFlight 331', undefined],
     ['Airbus A330', undefined],
-  ])('reads %s as %s', (text, flightNo) =>
+  ])('reads %j as %s', (text, flightNo) =>
     expectFields(`${text}\nLHR-JFK 14 June 2027 08:25 11:05`, { flightNo }),
   );
 
@@ -157,56 +205,4 @@ describe('flight numbers', () => {
       { flightNo: 'LH401', toAirport: 'FRA', arrDate: '2027-06-21' },
     ]);
   });
-});
-
-describe('references', () => {
-  test('gives each ticket its own reference', async () => {
-    const flights = await readReservations(`Booking reference: AAA111\n${ROUTE} 08:25 11:05
-      Booking reference: BBB222\nFlight DL400 JFK-LAX 14 June 2027 15:00 18:10`);
-
-    expect(flights).toMatchObject([{ confirmation: 'AAA111' }, { confirmation: 'BBB222' }]);
-  });
-
-  test('does not give a flight the reference of a stay', async () => {
-    const reservations = await readReservations(`${ROUTE} 08:25 11:05
-      Hotel: Example Suites\nBooking number: H-99881\nCheck-in: 14 June\nCheck-out: 18 June`);
-
-    expect(reservations.map(({ confirmation }) => confirmation)).toEqual([undefined, 'H-99881']);
-  });
-
-  test('reads a reference from a row whose other cell is empty', () =>
-    expectFields(`Identity document   Booking code\n                    QX7T2M\n${ROUTE}`, {
-      confirmation: 'QX7T2M',
-    }));
-
-  test('does not take a word for a reference', () =>
-    expectFields(`${ROUTE}\nKEEP YOUR BOOKING REFERENCE HANDY.`, { confirmation: undefined }));
-});
-
-describe('stays', () => {
-  test('reads dates and times from columns', () =>
-    expectFields('Check-in   Checkout\nThu, Jun 10   Mon, Jun 14\n3:00 PM   11:00 AM', {
-      checkInDate: '2027-06-10',
-      checkInTime: '15:00',
-      checkOutDate: '2027-06-14',
-      checkOutTime: '11:00',
-    }));
-
-  test.each(['10–14 June 2027', 'June 10-14, 2027'])('reads the range %s', (range) =>
-    expectFields(`Hotel: Example Suites\nStay: ${range}`, {
-      checkInDate: '2027-06-10',
-      checkOutDate: '2027-06-14',
-    }),
-  );
-
-  test('reads arrival and departure as check-in and check-out, without inventing times', () =>
-    expectFields(
-      'Hotel Beispiel\nMusterweg 7, 10117 Berlin\nArrival 10.06.2027\nDeparture 12.06.2027',
-      {
-        title: 'Hotel Beispiel',
-        address: 'Musterweg 7, 10117 Berlin',
-        checkInDate: '2027-06-10',
-        checkInTime: undefined,
-      },
-    ));
 });

@@ -7,7 +7,14 @@ import {
   type IsoDate,
 } from '../../../model/dates';
 import { findOnlyValue, type DateOrder, type ReadContext } from '../reservation';
-import { filterTokens, type Line, type TokenOf, type WrittenDate } from './tokens';
+import {
+  filterTokens,
+  hasToken,
+  listTokens,
+  type Line,
+  type TokenOf,
+  type WrittenDate,
+} from './tokens';
 
 type DateToken = TokenOf<'date'>;
 
@@ -47,7 +54,7 @@ function resolveDate(written: WrittenDate, earliestDate: IsoDate): IsoDate | und
     );
 }
 
-/** The order that one numeric date proves: by a number over 12, its weekday or a spelled-out twin. */
+/** The order that one numeric date proves: by a number over 12, its weekday or a spelled-out repeat. */
 function findProvenOrder(
   written: WrittenDate,
   spelledDates: Set<IsoDate | undefined>,
@@ -102,14 +109,20 @@ function findEarliestDateNear(
   // A distant date that stands alone is more likely a birthday or a passport's expiry.
   const isTravelDate =
     written.weekday !== undefined ||
-    /[AFLT]/.test(line.masked) ||
+    hasToken(line, 'airport', 'flight', 'label', 'time') ||
     Math.abs(countDaysBetween(context.referenceDate, date)) <= DAYS_PER_YEAR;
   return isTravelDate ? addDays(date, -MAX_DAYS_BEFORE_TRAVEL_DATE) : undefined;
 }
 
+function isDistantTravelDate({ value, role }: DateToken, { referenceDate }: ReadContext): boolean {
+  if (!value || role === 'issued' || role === 'unrelated') return false;
+  const dayCount = countDaysBetween(referenceDate, value);
+  return dayCount > MAX_DAYS_BEFORE_TRAVEL_DATE && dayCount <= DAYS_PER_YEAR;
+}
+
 /** Sets `value` on each date token. It stays undefined for a date that does not exist. */
 export function resolveDates(lines: Line[], context: ReadContext): void {
-  const tokens = lines.flatMap((line) => filterTokens(line.tokens, 'date'));
+  const tokens = listTokens(lines, 'date');
   resolveOrder(tokens, context);
   const earliestDates = lines.flatMap((line) =>
     filterTokens(line.tokens, 'date').map((token) => findEarliestDateNear(token, line, context)),
@@ -118,5 +131,8 @@ export function resolveDates(lines: Line[], context: ReadContext): void {
   tokens.forEach((token, index) => {
     earliestDate = earliestDates[index] ?? earliestDate;
     token.value = resolveDate(token.written, earliestDate);
+    // A trip that starts months from now is not under way, so its later dates are not in the past.
+    if (isDistantTravelDate(token, context) && earliestDate < context.referenceDate)
+      earliestDate = context.referenceDate;
   });
 }

@@ -1,5 +1,14 @@
 import { isInBrackets, listMentions, type Mention } from './airportMentions';
-import { addToken, getTextAfter, getTextBefore, isUpperCase, type Line, type Role } from './tokens';
+import {
+  addToken,
+  getTextAfter,
+  getTextBefore,
+  hasToken,
+  isUpperCase,
+  type Line,
+  type Role,
+  type TextProfile,
+} from './tokens';
 import { DESTINATION_WORD, ORIGIN_WORD, WORDS_LIKE_AIRPORT_CODES } from './vocabulary';
 
 const ROUTE_CONNECTOR = new RegExp(`^\\)? *(?:-{0,2}>|-|/|${DESTINATION_WORD}|a|para) *\\(?$`);
@@ -7,6 +16,7 @@ const AFTER_ORIGIN_WORD = new RegExp(`(?:\\b${ORIGIN_WORD}:?|^(?:de|da|van) ?:) 
 const AFTER_DESTINATION_WORD = new RegExp(`(?:\\b${DESTINATION_WORD}:?|^(?:a|para) ?:) *$`);
 const AFTER_TOKEN = /[LTDF](?: (?:at|in|airport))?[-:,.> (]*$/;
 const BEFORE_TOKEN = /^[-:, )(]*(?:at )?[TDFM]/;
+const BEFORE_TIME_OR_TERMINAL = /^ (?:[->]{1,3} )?[TM]/;
 const AT_CELL_START = /(?:^| {2})$/;
 const AT_CELL_END = /^(?:$| {2}| \()/;
 
@@ -16,7 +26,7 @@ function formsRoute(line: Line, left: Mention | undefined, right: Mention | unde
   const areCodes = left.hasCode && right.hasCode;
   // A slash between names is how tickets write a passenger: "JACKSON/AUSTIN".
   if (gap.trim() === '' || gap === '/')
-    return areCodes && (gap === '/' || /[FD]/.test(line.masked));
+    return areCodes && (gap === '/' || hasToken(line, 'flight', 'date'));
   return ROUTE_CONNECTOR.test(gap);
 }
 
@@ -27,9 +37,9 @@ function findDirection(textBefore: string): Role | undefined {
 
 /**
  * Thousands of codes and city names are also words, so a match counts only where its surroundings
- * call for an airport. With `isCaseReliable`, it must also be capitalized like a code or a name.
+ * call for an airport. In mixed-case text, it must also be capitalized like a code or a name.
  */
-export function scanAirports(line: Line, isCaseReliable: boolean): void {
+export function scanAirports(line: Line, profile: TextProfile): void {
   const isWordLike = ({ start, end }: Mention): boolean =>
     WORDS_LIKE_AIRPORT_CODES.has(line.folded.slice(start, end));
   const isCapitalized = ({ start, end, hasCode }: Mention): boolean =>
@@ -45,7 +55,7 @@ export function scanAirports(line: Line, isCaseReliable: boolean): void {
     );
   }
 
-  const mentions = listMentions(line);
+  const mentions = listMentions(line, profile);
   const acceptedMentions = mentions.flatMap((mention, index) => {
     const before = getTextBefore(line, mention.start);
     const after = getTextAfter(line, mention.end);
@@ -56,11 +66,12 @@ export function scanAirports(line: Line, isCaseReliable: boolean): void {
     const endsCell = AT_CELL_END.test(after);
     const isIntroduced = role !== undefined || AFTER_TOKEN.test(before);
     const isExpected = isWordLike(mention)
-      ? (isIntroduced || AT_CELL_START.test(before)) && (endsCell || /^ [TM]/.test(after))
+      ? (isIntroduced || AT_CELL_START.test(before)) &&
+        (endsCell || BEFORE_TIME_OR_TERMINAL.test(after))
       : isIntroduced || BEFORE_TOKEN.test(after) || (AT_CELL_START.test(before) && endsCell);
     const isAccepted =
       (mention.hasCode && mention.isCorroborated) ||
-      ((!isCaseReliable || isCapitalized(mention)) &&
+      ((!profile.isCaseReliable || isCapitalized(mention)) &&
         (isExpected || mention.isCorroborated || isInBrackets(line, mention)));
     return isAccepted ? [{ mention, role }] : [];
   });

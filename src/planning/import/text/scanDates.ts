@@ -1,6 +1,7 @@
 import { scanPattern, type Line, type Match, type TokenContent, type WrittenDate } from './tokens';
 import { MONTH_NUMBERS, WEEKDAY_NUMBERS } from './vocabulary';
 
+/** Not inside a word, a number or a time. */
 const START = '(?<![\\da-z]|\\d[:.])';
 const DAY = '(\\d\\d?)(?:st|nd|rd|th|er)?';
 const MONTH = `(${[...MONTH_NUMBERS.keys()].join('|')})(?![a-z])\\.?`;
@@ -9,14 +10,17 @@ const FULL_YEAR = '(20[0-3]\\d)';
 const NOT_AN_HOUR = '(?!\\d|[:.h]\\d| ?[ap]\\.?m\\b)';
 const RANGE_JOINER = ' ?(?:-|to|bis|au|al) ?';
 
+/** "2027-06-14", "2027 Jun 14" or "2027年6月14日". */
 const YEAR_FIRST = new RegExp(
   `${START}${FULL_YEAR}(?:[-/.年] ?(\\d\\d?)[-/.月] ?|[- /]${MONTH}[- /])(\\d\\d?)(?![\\d:])`,
   'g',
 );
+/** "14/06/2027" or "6-14-27". */
 const NUMERIC = new RegExp(
   `${START}(\\d\\d?)([-/.]) ?(\\d\\d?)\\2(?: ?${FULL_YEAR}|([0-3]\\d))(?!\\d|[:.]\\d)`,
   'g',
 );
+/** "14/06" or "14.06.". */
 const NUMERIC_WITHOUT_YEAR = new RegExp(
   `${START}(\\d\\d?)(?:/(\\d\\d?)|\\.(\\d\\d?)\\.)(?![\\d/])`,
   'g',
@@ -26,6 +30,7 @@ const COMPACT = new RegExp(
   `${START}(\\d\\d?)${MONTH}(?:(?:20)?([0-3]\\d)| ${FULL_YEAR}(?!\\W+\\d{4}\\b))?(?!\\d)`,
   'g',
 );
+/** "14th of June, 2027", "14-Jun-27" or "14 June". */
 const DAY_FIRST = new RegExp(
   `${START}${DAY}\\.?[-/ ]{0,2}(?:of |de )?${MONTH}` +
     `(?:(?:(?:,? {1,2}| de |[-/,])${FULL_YEAR}|(?: '?|[-/])([1-3]\\d))${NOT_AN_HOUR})?`,

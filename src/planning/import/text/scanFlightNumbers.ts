@@ -1,20 +1,32 @@
+import { removeDuplicates } from '../../../model/collections';
 import { findAirline } from '../../../reference/flights/airlines';
 import { findAirlineByName } from '../../../reference/import/airlineNames';
 import { buildFlightNo } from '../fieldValues';
+import { findOnlyValue } from '../reservation';
 import {
   CONFIDENCE,
   isUpperCase,
   scanPattern,
   type Line,
   type Match,
+  type TextProfile,
   type TokenContent,
 } from './tokens';
 import { FLIGHT_LABEL, NUMBER_WORD, OPERATOR_LABEL, WORDS_LIKE_AIRLINES } from './vocabulary';
 
-const FLIGHT_NUMBER =
-  /(?<![\w@]|\w[-.])([a-z]{2,3}|[a-z]\d|\d[a-z])(?:-| {0,2})(\d{1,4})[a-z]?(?![\w@%]|[-.,:]\d)/g;
-const BARE_NUMBER = /\b\d{1,4}(?![\w@%]|[-.,:]\d)/g;
+// These two keep a match out of a longer word, a mail address, an amount, a date and a time.
+const START = '(?<![\\w@]|\\w[-.])';
+const END = '(?![\\w@%]|[-.,:]\\d)';
+const DESIGNATOR = '[a-z]{2,3}|[a-z]\\d|\\d[a-z]';
+const FLIGHT_NUMBER = new RegExp(`${START}(${DESIGNATOR})(?:-| {0,2})(\\d{1,4})[a-z]?${END}`, 'g');
+const BARE_NUMBER = new RegExp(`\\b\\d{1,4}${END}`, 'g');
+
 const AIRLINE_NAME_WORD_COUNTS = [4, 3, 2, 1];
+const FULL_AIRLINE_NAME = /\b(?:[a-z]{2,15} ){1,3}air(?: ?lines|ways)\b/g;
+const TRAILING_WORDS = /[a-z ]*$/;
+const AFTER_WORD = /[a-z]{3} $/;
+const AT_LINE_START = /^(?:# ?)?$/;
+/** "Flight", "Flight no.:" or "Flight 2:", at the end of the text. */
 const LABEL = `\\b${FLIGHT_LABEL}\\.?(?:[- ]${NUMBER_WORD}\\.?| \\d(?=:))?[-:#( ]{0,4}$`;
 const AFTER_LABEL = new RegExp(LABEL);
 const LABEL_LINE = new RegExp(`^${LABEL}`);
@@ -54,36 +66,63 @@ function rateFlightNumber(
   return isWordLike || digits.length === 1 ? CONFIDENCE.doubtful : CONFIDENCE.plain;
 }
 
+/** The IATA designator of the airline whose name ends `text`. */
+function findTrailingAirline(text: string): string | undefined {
+  const words = TRAILING_WORDS.exec(text)?.[0].trimEnd().split(' ') ?? [];
+  return AIRLINE_NAME_WORD_COUNTS.map((count) =>
+    findAirlineByName(words.slice(-count).join(' ')),
+  ).find(Boolean)?.iata;
+}
+
+export function listNamedAirlines(lines: Line[]): string[] {
+  const names = lines.flatMap(({ folded }) => folded.match(FULL_AIRLINE_NAME) ?? []);
+  return removeDuplicates(names.flatMap((name) => findTrailingAirline(name) ?? []));
+}
+
+function createFlightToken(
+  designator: string | undefined,
+  digits: string | undefined,
+  confidence: number | undefined,
+): TokenContent | undefined {
+  if (designator === undefined || confidence === undefined) return undefined;
+  const value = buildFlightNo(designator, digits);
+  return value ? { kind: 'flight', value, confidence } : undefined;
+}
+
 /** Reads "Delta 1234" and "United Airlines flight 110". */
 function parseNamedFlight({ original, before, after }: Match): TokenContent | undefined {
   const nameText = before.replace(AFTER_LABEL, '');
-  const words = /[a-z ]*$/.exec(nameText)?.[0].trimEnd().split(' ') ?? [];
-  if (!/[a-z]{3} $/.test(nameText) || BEFORE_UNIT_OR_POSTCODE.test(after)) return undefined;
-  const airline = AIRLINE_NAME_WORD_COUNTS.map((count) =>
-    findAirlineByName(words.slice(-count).join(' ')),
-  ).find(Boolean);
-  const value = airline && buildFlightNo(airline.iata, original);
-  if (!value) return undefined;
+  if (!AFTER_WORD.test(nameText) || BEFORE_UNIT_OR_POSTCODE.test(after)) return undefined;
   const isLabelled = nameText !== before && !AFTER_OPERATOR_LABEL.test(before);
-  return {
-    kind: 'flight',
-    value,
-    confidence: isLabelled ? CONFIDENCE.labelled : CONFIDENCE.doubtful,
-  };
+  const confidence = isLabelled ? CONFIDENCE.labelled : CONFIDENCE.doubtful;
+  return createFlightToken(findTrailingAirline(nameText), original, confidence);
 }
 
 export function scanFlightNumbers(
   line: Line,
   previousLine: Line | undefined,
-  isCaseReliable: boolean,
+  profile: TextProfile,
 ): void {
+  const isLabelled = ({ before }: Match): boolean =>
+    AT_LINE_START.test(before)
+      ? LABEL_LINE.test(previousLine?.folded ?? '')
+      : AFTER_LABEL.test(before);
+
   scanPattern(line, FLIGHT_NUMBER, (match) => {
-    const isLabelled = match.before
-      ? AFTER_LABEL.test(match.before)
-      : LABEL_LINE.test(previousLine?.folded ?? '');
-    const confidence = rateFlightNumber(match, isLabelled, isCaseReliable);
-    const value = buildFlightNo(match.groups[0], match.groups[1]);
-    return confidence === undefined || !value ? undefined : { kind: 'flight', value, confidence };
+    const [designator, digits] = match.groups;
+    const confidence = rateFlightNumber(match, isLabelled(match), profile.isCaseReliable);
+    return createFlightToken(designator, digits, confidence);
   });
   scanPattern(line, BARE_NUMBER, parseNamedFlight);
+  // An airline leaves its own designator out of "Flight 2214". "Flight 1" is a heading.
+  scanPattern(line, BARE_NUMBER, (match) => {
+    const { original, after } = match;
+    if (original.length === 1 || !isLabelled(match) || BEFORE_UNIT_OR_POSTCODE.test(after))
+      return undefined;
+    return createFlightToken(
+      findOnlyValue(profile.listNamedAirlines()),
+      original,
+      CONFIDENCE.doubtful,
+    );
+  });
 }

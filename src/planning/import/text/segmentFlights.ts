@@ -1,6 +1,6 @@
 import { SENTENCE_END } from './assignRoles';
 import { collectEvidence, isFlightToken, type FlightEvidence } from './interpretFlight';
-import { CONFIDENCE, filterTokens, type Line, type Token } from './tokens';
+import { CONFIDENCE, filterTokens, hasToken, type Line, type Token } from './tokens';
 
 /** The largest passage that can describe one flight. These bounds keep the search linear. */
 const MAX_PASSAGE_TOKEN_COUNT = 24;
@@ -22,6 +22,13 @@ const UNTIMED_PASSAGE_WEIGHT = 0.1;
 /** The tokens of one line or sentence, which are never split between two flights. */
 type Clause = Token[];
 
+/** Of three unlabelled times any two could be the schedule, so the flight is read without them. */
+function removeSurplusTimes(clause: Clause): Clause {
+  const times = filterTokens(clause, 'time').filter(({ role }) => !role);
+  if (new Set(times.map(({ value }) => value)).size <= 2) return clause;
+  return clause.filter(({ kind, role }) => kind !== 'time' || role);
+}
+
 function listClauses({ tokens, masked }: Line): Clause[] {
   const clauses: Clause[] = [];
   for (const token of tokens.filter(isFlightToken)) {
@@ -34,7 +41,7 @@ function listClauses({ tokens, masked }: Line): Clause[] {
   return clauses.flatMap((clause) =>
     filterTokens(clause, 'flight').length > 1 && filterTokens(clause, 'airport').length > 3
       ? clause.map((token) => [token])
-      : [clause],
+      : [removeSurplusTimes(clause)],
   );
 }
 
@@ -42,6 +49,11 @@ export function hasAirportCodes({ airports }: FlightEvidence): boolean {
   return [airports.departure, airports.arrival].every((mentions) =>
     mentions?.some(({ hasCode }) => hasCode),
   );
+}
+
+/** An arrival time that is followed by another time ends one flight, and does not start the next. */
+function isDepartureWrittenFirst({ tokens, times }: FlightEvidence): boolean {
+  return filterTokens(tokens, 'time')[0] !== times.arrival?.[0];
 }
 
 /** The less certain the flight number, the more of the flight must be there. */
@@ -59,7 +71,7 @@ function describesFlight(evidence: FlightEvidence): boolean {
     case CONFIDENCE.doubtful:
       return hasRoute && (hasSchedule || (hasCodes && dates.departure !== undefined));
     default:
-      return hasCodes && hasSchedule;
+      return hasCodes && hasSchedule && isDepartureWrittenFirst(evidence);
   }
 }
 
@@ -119,7 +131,7 @@ export function segmentFlights(lines: Line[]): FlightEvidence[] {
       tokens = [...(clauses[firstIndex] ?? []), ...tokens];
       const lineCount = (lastClause[0]?.lineIndex ?? 0) - (tokens[0]?.lineIndex ?? 0);
       if (tokens.length > MAX_PASSAGE_TOKEN_COUNT || lineCount > MAX_PASSAGE_LINE_COUNT) break;
-      if (!tokens.some(({ kind }) => kind === 'flight' || kind === 'airport')) continue;
+      if (!hasToken({ tokens }, 'flight', 'airport')) continue;
       const evidence = collectEvidence(tokens);
       // A single clause cannot shrink, so it keeps the fields that are not in conflict.
       if (evidence.hasConflict && firstIndex < lastIndex) break;

@@ -27,14 +27,17 @@ export interface WrittenDate {
 /** How likely it is that a match is the number of a booked flight. */
 export const CONFIDENCE = { doubtful: 0, plain: 1, labelled: 2 } as const;
 
+/** Whose reference a label says it is, as in "Airline confirmation". */
+export type Issuer = 'airline' | 'hotel' | 'agency' | 'other';
+
 export type TokenContent =
   | { kind: 'label'; role: Role }
   | { kind: 'flight'; value: string; confidence: number }
   | { kind: 'date'; written: WrittenDate; value?: IsoDate }
   | { kind: 'time'; value: ClockTime; hasUnknownLabel?: boolean }
   | { kind: 'airport'; candidates: IndexedAirport[]; hasCode: boolean }
-  | { kind: 'terminal'; value: string; isOwnField: boolean }
-  | { kind: 'reference'; value: string; isAirlineReference: boolean };
+  | { kind: 'terminal'; value: string; isOwnField: boolean; isInBrackets: boolean }
+  | { kind: 'reference'; value: string; issuer: Issuer | undefined };
 
 export type Token = TokenContent & {
   role?: Role;
@@ -57,7 +60,20 @@ export interface Line {
   tokens: Token[];
 }
 
-/** Upper-case letters, so that a pattern can refer to a neighbouring token but not match inside it. */
+/** Facts about the whole text, which the scanners of a single line need. */
+export interface TextProfile {
+  /** False for text in one letter case, where a capital letter proves nothing. */
+  isCaseReliable: boolean;
+  usesIndianTime: boolean;
+  /** The IATA designators of the airlines that the text names in full. */
+  listNamedAirlines: () => string[];
+}
+
+/**
+ * Upper-case letters, so that a pattern can refer to a neighbouring token but not match inside it.
+ * "Departs LHR at 09:40" is masked as "LLLLLLL AAA at TTTTT". In every pattern of this directory
+ * that is applied to `masked`, an upper-case letter means a token of that kind.
+ */
 const MASKS: Record<Token['kind'], string> = {
   label: 'L',
   flight: 'F',
@@ -123,6 +139,18 @@ export function filterTokens<Kind extends Token['kind']>(
   kind: Kind,
 ): TokenOf<Kind>[] {
   return tokens.filter((token): token is TokenOf<Kind> => token.kind === kind);
+}
+
+/** True when `holder`, a line or a passage, has a token of any of `kinds`. */
+export function hasToken(holder: { tokens: Token[] }, ...kinds: Token['kind'][]): boolean {
+  return holder.tokens.some(({ kind }) => kinds.includes(kind));
+}
+
+export function listTokens<Kind extends Token['kind']>(
+  lines: readonly Line[],
+  kind: Kind,
+): TokenOf<Kind>[] {
+  return lines.flatMap(({ tokens }) => filterTokens(tokens, kind));
 }
 
 export function isUpperCase(text: string): boolean {

@@ -1,4 +1,4 @@
-import type { Role } from './tokens';
+import type { Issuer, Role } from './tokens';
 
 // Every term is folded (lower case, no accents). The languages are English, German, French,
 // Spanish, Italian, Portuguese and Dutch.
@@ -53,8 +53,9 @@ export const WEEKDAY_NUMBERS = indexWords(
 export const ROLE_LABELS: [Role, string][] = [
   [
     'issued',
-    joinAlternatives(`issued?, (?:booking|order|purchase|reservation|invoice|ticket(?:ing)?) date,
-      date of (?:booking|purchase), (?:booked|purchased|printed|created|paid) on,
+    joinAlternatives(`issued?, (?:booking|order|purchase|reservation|invoice|confirmation|ticket(?:ing)?) date,
+      date of (?:booking|purchase), (?:booked|purchased|printed|created|paid|ticketed|generated|sent) on,
+      (?:last )?updated(?: on|(?=:)),
       (?:buchungs|ausstellungs|rechnungs)datum, gebucht am, date d'emission, date de reservation,
       fecha de (?:emision|reserva|compra), data di (?:emissione|prenotazione), boekingsdatum`),
   ],
@@ -63,6 +64,7 @@ export const ROLE_LABELS: [Role, string][] = [
     joinAlternatives(`clos(?:es?|ed|ing|ure), opens, deadline, bag(?:gage)? drop, drop[- ]off,
       (?:be|arrive) at the (?:airport|gate), cancel[a-z]*, refund[a-z]*, valid, nv[ab], expir[a-z]+,
       birth, dob, payment, charged, previous(?:ly)?, original(?:ly)?, old(?= (?:dep|arr|time|date)),
+      (?:before|prior to) (?:the |your )?(?:scheduled )?(?:departure|arrival),
       was, instead of, pick[- ]?up, breakfast (?:is|from), reception, storn[a-z]+, gultig, schliest,
       schliesst, [a-z]*schluss, geburtsdatum, annul[a-z]+, limite, fermeture, cierre, cierra,
       chiusura, chiude, sluit`),
@@ -107,6 +109,12 @@ export const OPERATOR_LABEL = joinAlternatives(
 );
 export const ORIGIN_WORD = joinAlternatives(`from, origin, von, ab, desde, origen, origem`);
 export const DESTINATION_WORD = joinAlternatives(`to, destination, nach, vers, naar, destino`);
+export const OUTBOUND_WORD = joinAlternatives(
+  `outbound, outward, going out, depart(?:ure|ing)?, hinflug, aller, ida, andata`,
+);
+export const RETURN_WORD = joinAlternatives(
+  `inbound, coming back, return(?:ing)?, r[uü]ckflug, retour, vuelta, ritorno`,
+);
 
 export const TIME_WORD = joinAlternatives(`times?, (?:uhr)?zeit, heure, hora, orario, tijd`);
 export const DEADLINE_WORD = joinAlternatives(
@@ -116,19 +124,55 @@ export const CANCELLED_PHRASE = joinAlternatives(
   `(?:been|is|was|status:) +cancell?ed, annulliert, a ete annule`,
 );
 
+export const CHANGE_VERB = joinAlternatives(
+  `rescheduled, changed, moved, delayed, retimed, revised`,
+);
+export const SUPERSEDED_WORD = joinAlternatives(
+  `previous, original, old, cancell?ed, bisheriger?, ursprunglicher?, alter?, ancien`,
+);
+export const CURRENT_WORD = joinAlternatives(
+  `new, updated, revised, current, replacement, neuer?, nouve(?:au|l)`,
+);
+export const SCHEDULE_WORD = joinAlternatives(
+  `${FLIGHT_LABEL}, itinerary, schedule, times?, details, information, flugzeiten, itineraire`,
+);
+
+/** Introduces a reference only when the code that follows cannot be anything else. */
+export const REFERENCE_WORD = joinAlternatives(
+  `booking, reservation, conf(?:irmation)?, ref(?:erence)?`,
+);
 export const REFERENCE_LABEL = joinAlternatives(`
   (?:booking|reservation|confirmation)(?: confirmation)? ?(?:reference|ref|${NUMBER_WORD}),
-  (?:confirmation|reference|booking|reservation)(?= ?:), (?:airline|your) (?:reference|confirmation),
+  ${REFERENCE_WORD}(?= ?[:#]), (?:airline|your) (?:reference|confirmation),
   (?:record )?locator, pnr, (?:buchungs|reservierungs|bestatigungs)-?(?:code|nummer|nr|referenz),
   (?:reference|numero|code) de (?:la |votre )?(?:reservation|confirmation), localizador,
   (?:codigo|numero) d[ae] (?:reserva|confirmacion), (?:codice|numero) (?:di )?prenotazione,
-  (?:boekings|reserverings|boknings|bestillings|booking)(?:code|nummer|referens|referanse)`);
+  (?:boekings|reserverings|boknings|bestillings|booking)(?:code|nummer|referens|referanse),
+  予約番号, 確認番号, 预订编?号, 訂位代號, 예약 ?번호`);
+export const ISSUER_WORDS: [Issuer, string][] = [
+  ['airline', joinAlternatives(`airline, flight, carrier, check-in`)],
+  ['hotel', joinAlternatives(`hotel, property, room`)],
+  ['agency', joinAlternatives(`agency, agent, gds, amadeus, sabre, galileo`)],
+  ['other', joinAlternatives(`car, rental, hire, parking, transfer, insurance, payment, lounge`)],
+];
 
 export const LODGING_WORD = joinAlternatives(`hotel, hostel, motel, inn, resort, suites, lodge,
   apartments?, aparthotel, guest ?house, b&b, ryokan, riad, pension, gasthof, ferienwohnung, auberge,
   hostal, albergo, pousada`);
-export const STAY_WORD = joinAlternatives(`nights?, rooms?, guests?, nachte?, ubernachtung(?:en)?,
-  [a-z]*zimmer[a-z]*, nuits?, chambres?, noches?, habitacion, nott[ei], noites?, nachten, kamer`);
+/** These name a hotel only above an address, because they also name its loyalty programme. */
+export const HOTEL_BRAND = joinAlternatives(`aloft, best western, citizenm, courtyard, crowne plaza,
+  doubletree, fairmont, four seasons, hilton, hyatt, ibis, intercontinental, kempinski, marriott,
+  melia, mercure, moxy, novotel, oberoi, pullman, radisson, ramada, ritz, scandic, shangri-la,
+  sheraton, sofitel, taj, travelodge, westin, wyndham`);
+export const RENTAL_DESCRIPTION = joinAlternatives(
+  `entire [a-z/ ]+, (?:private |shared )?room(?: in [a-z ]+)?`,
+);
+export const NIGHT_WORD = joinAlternatives(
+  `nights?, nacht(?:en?)?, ubernachtung(?:en)?, nuits?, noches?, nott[ei], noites?`,
+);
+export const STAY_WORD = joinAlternatives(
+  `${NIGHT_WORD}, rooms?, guests?, [a-z]*zimmer[a-z]*, chambres?, habitacion, kamer`,
+);
 export const PROPERTY_LABEL = joinAlternatives(`(?:hotel|property|accommodation)(?: ?name)?, hostel,
   house, lodging, unterkunft, hebergement, etablissement, alojamiento, struttura, accommodatie`);
 export const PROPERTY_PHRASE = joinAlternatives(`
@@ -164,6 +208,11 @@ export const WORDS_LIKE_AIRPORT_CODES = createWordSet(`
   may min mit mon mrs net new non nov not now oct off old one our out own par pax pay pcs pdf per pin
   pnr por pst ref row san sat sea see sep set sum sun tax tba tel the thu tue two una und usa usd use
   utc van vat via vip vol vom von was way web wed who yes you zip`);
+
+/** Time zones that are also airport codes. IST, which is as often Istanbul, has its own rule. */
+export const TIME_ZONE_ABBREVIATIONS = createWordSet(`
+  adt ast brt bst cat cdt cet cst eat edt eet est gmt gst hkt hst ict jst kst mdt msk mst myt pdt pkt
+  pst sgt utc wat wet wib`);
 
 /** Names in the airport table that are more often a word or part of a person's name. */
 export const WORDS_LIKE_AIRPORT_NAMES = createWordSet(`
