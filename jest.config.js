@@ -14,6 +14,7 @@ const TRANSPILED_PACKAGES = [
   'dom-serializer',
   'entities',
   'bcbp',
+  '@protontech/jsmimeparser',
 ];
 
 const commonOptions = {

@@ -5,6 +5,8 @@ import { getTerminalName } from '../flights/terminals';
 // Each function gives the value in the app's own spelling, or undefined for one it cannot trust.
 
 const MAX_TEXT_LENGTH = 2 * LIMITS.shortTextLength;
+/** What bytes in another character set leave behind when they are read as UTF-8 or Latin-1. */
+const MISDECODED_CHARACTER = /[\u0080-\u009f\ufffd]|[\u00c2\u00c3][\u00a0-\u00bf]/;
 
 /** `number` may already start with the designator, as in "UA 0110". */
 export function buildFlightNo(designator: string = '', number: string = ''): string | undefined {
@@ -29,7 +31,7 @@ export function cleanReference(text: string = ''): string | undefined {
 
 /** Joins lines with commas. Refuses text that lost characters in decoding, or is far too long. */
 export function cleanText(text: string = ''): string | undefined {
-  if (text.length > MAX_TEXT_LENGTH || text.includes('\ufffd')) return undefined;
+  if (text.length > MAX_TEXT_LENGTH || MISDECODED_CHARACTER.test(text)) return undefined;
   const lines = text.split('\n').map((line) => line.replace(/\s+/g, ' ').replace(/^ |[ ,]+$/g, ''));
   return lines.filter(Boolean).join(', ') || undefined;
 }

@@ -53,6 +53,11 @@ export function parseTimestamp(text: string = ''): Timestamp {
   return { date, time, offsetMinutes: offset.startsWith('-') ? -minutes : minutes };
 }
 
+/** Undefined for an invalid `date`, which a parser returns for a value that it cannot read. */
+export function toUtcDate(date: Date | undefined): IsoDate | undefined {
+  return parseTimestamp(date?.toJSON() ?? '').date;
+}
+
 /** Empty when the airport's offset at `instant` is unknown. */
 export function toAirportTime(instant: Instant, iata: string | undefined): DateAndTime {
   const zone = findCurrentOrFormerAirport(iata)?.tz;

@@ -79,6 +79,10 @@ test.each([
 });
 
 describe('fuzzing', () => {
+  // The mail parser logs a corrupted character set name.
+  beforeAll(() => void jest.spyOn(console, 'error').mockImplementation());
+  afterAll(() => void jest.restoreAllMocks());
+
   async function expectWellFormedResult(source: string | Uint8Array) {
     const result = await readConfirmation(source, TEST_TODAY);
     const fields = result.status === 'found' ? result.reservations.flatMap(Object.entries) : [];

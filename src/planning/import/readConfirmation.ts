@@ -22,12 +22,12 @@ function isIdentifiable(reservation: Reservation): boolean {
   return Boolean(reservation.flightNo ?? (reservation.fromAirport && reservation.toAirport));
 }
 
-async function listReservations(
+function listReservations(
   source: Source,
   today: IsoDate,
   getDateOrder: () => DateOrder,
-): Promise<Reservation[]> {
-  const mentions = await readSource(source, { referenceDate: today, getDateOrder });
+): Reservation[] {
+  const mentions = readSource(source, { referenceDate: today, getDateOrder });
   const activeMentions = mentions.filter(({ isCancelled }) => !isCancelled);
   const reservations = mergeReservations(activeMentions.filter(isIdentifiable), preferEarlier);
   if (reservations.length === 0)
@@ -42,12 +42,12 @@ export async function readConfirmation(source: Source, today: IsoDate): Promise<
   if (source.length > MAX_SOURCE_BYTES) return { status: 'failed', failure: 'tooLarge' };
   try {
     let isOrderUnknown = false;
-    const dayFirst = await listReservations(source, today, () => {
+    const dayFirst = listReservations(source, today, () => {
       isOrderUnknown = true;
       return 'dayFirst';
     });
     const monthFirst = isOrderUnknown
-      ? await listReservations(source, today, () => 'monthFirst')
+      ? listReservations(source, today, () => 'monthFirst')
       : dayFirst;
     return JSON.stringify(dayFirst) === JSON.stringify(monthFirst)
       ? { status: 'found', reservations: dayFirst }

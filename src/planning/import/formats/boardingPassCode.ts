@@ -1,6 +1,7 @@
 import { decode } from 'bcbp';
 import { addDays, countDaysInclusive, type IsoDate } from '../../../model/dates';
 import { buildFlightNo, cleanAirportCode, cleanReference } from '../fieldValues';
+import { toUtcDate } from '../flightTimes';
 import type { FlightReservation, ReadContext } from '../reservation';
 import { getEarliestDate } from '../text/resolveDates';
 
@@ -10,10 +11,6 @@ const MANDATORY_LENGTH = 60;
 /** Day 366 survives decoding only against a leap year. */
 const LEAP_YEAR = 2000;
 const YEARS_PER_DECADE = 10;
-
-function toUtcDate(date: Date | undefined): IsoDate | undefined {
-  return date?.toJSON()?.slice(0, 10);
-}
 
 /** The first date on or after `earliestDate` that has the same day of the year as `date`. */
 function findNextDayOfYear(date: IsoDate, earliestDate: IsoDate): IsoDate | undefined {

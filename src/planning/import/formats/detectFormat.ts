@@ -15,6 +15,12 @@ const SIGNATURES: [BinaryFormat, RegExp][] = [
   ['unsupportedFile', /\0|^\{\\rtf/],
 ];
 
+const JSON_START = /^(?:\[\s*)?\{\s*"/;
+const MAIL_START = /^(?:from |[\w-]+:)/i;
+/** A mail without either header has nothing to decode, and is read as text. */
+const MIME_HEADER = /^content-(?:type|transfer-encoding):/im;
+const HTML_TAG = /<(?:html|body|div|table|td|p|br|span|script|meta)[\s/>]/i;
+
 /** Undefined for text. */
 export function detectBinaryFormat(bytes: Uint8Array): BinaryFormat | undefined {
   const signature = String.fromCharCode(...bytes.subarray(0, SIGNATURE_LENGTH));
@@ -26,11 +32,7 @@ export function detectTextFormat(text: string): TextFormat {
   const head = text.slice(0, HEAD_LENGTH);
   const [firstParagraph = ''] = head.split('\n\n', 1);
   if (/^begin:vcalendar/i.test(head)) return 'calendar';
-  if (/^(?:\[\s*)?\{\s*"/.test(head)) return 'json';
-  if (
-    /^(?:from |[\w-]+:)/i.test(head) &&
-    /^(?:mime-version|content-type|message-id|received):/im.test(firstParagraph)
-  )
-    return 'mail';
-  return /<(?:html|body|div|table|td|p|br|span|script|meta)[\s/>]/i.test(head) ? 'html' : 'text';
+  if (JSON_START.test(head)) return 'json';
+  if (MAIL_START.test(head) && MIME_HEADER.test(firstParagraph)) return 'mail';
+  return HTML_TAG.test(head) ? 'html' : 'text';
 }

@@ -37,7 +37,7 @@ export function getObject(value: unknown): JsonObject {
 
 /** Accepts a string, a number or a JSON-LD value object. */
 export function getString(value: unknown): string | undefined {
-  const [first] = [value].flat();
+  const first: unknown = Array.isArray(value) ? value[0] : value;
   const literal = isJsonObject(first) ? first['@value'] : first;
   const isScalar = typeof literal === 'string' || typeof literal === 'number';
   return (isScalar && String(literal).trim()) || undefined;

@@ -6,10 +6,13 @@ const NodeBlob = globalThis.Blob;
 
 beforeAll(() => {
   globalThis.Blob = NativeBlob;
+  // The mail parser logs a missing decoder before it falls back to Latin-1.
+  jest.spyOn(console, 'error').mockImplementation();
 });
 
 afterAll(() => {
   globalThis.Blob = NodeBlob;
+  jest.restoreAllMocks();
 });
 
 test('the test environment has the limits of a phone', () => {
@@ -28,8 +31,14 @@ test.each([
   );
 });
 
-test('restores the global Blob after reading a mail', async () => {
-  await readReservations(readFixture('mail-with-attachment.eml').toString());
+test('reads a Latin-1 mail, for which a phone has no decoder', async () => {
+  const mail = `Content-Type: text/plain; charset=iso-8859-1
+Content-Transfer-Encoding: quoted-printable
+Subject: =?iso-8859-1?q?R=E9servation?=
 
-  expect(globalThis.Blob).toBe(NativeBlob);
+H=F4tel Exemple
+Check-in: 14 June 2027
+Check-out: 18 June 2027`;
+
+  expect(await readReservations(mail)).toMatchObject([{ title: 'Hôtel Exemple' }]);
 });

@@ -32,6 +32,30 @@ test.each([
   );
 });
 
+describe('mail', () => {
+  const buildMail = (header: string) =>
+    `Content-Type: text/plain; charset=utf-8\n${header}\n\nLH400 FRA→JFK 14 June`;
+
+  test('refuses a long run of base64 padding', async () => {
+    const mail = `Content-Transfer-Encoding: base64\n\n${'='.repeat(5000)}`;
+
+    await expect(readReservations(mail)).rejects.toThrow('damaged');
+  });
+
+  test('takes a reference that only the subject has', async () => {
+    expect(
+      await readReservations(buildMail('Subject: Booking confirmation: QX7T2M')),
+    ).toMatchObject([{ confirmation: 'QX7T2M' }]);
+  });
+
+  test.each([
+    ['Sun, 2 Mar 2025 10:00:00 +0100', '2025-06-14'],
+    ['yesterday', '2027-06-14'],
+  ])('infers the year from the date header %j', async (date, depDate) => {
+    expect(await readReservations(buildMail(`Date: ${date}`))).toMatchObject([{ depDate }]);
+  });
+});
+
 describe('schema.org', () => {
   test.each([
     ['no offset', '2027-06-14T10:50'],

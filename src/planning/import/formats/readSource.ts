@@ -1,16 +1,18 @@
+import { parseMail } from '@protontech/jsmimeparser';
 import { sumBy } from '../../../model/collections';
-import { parseTimestamp } from '../flightTimes';
-import { ImportError } from '../importFailure';
-import { omitUndefined, type ReadContext, type Reservation } from '../reservation';
+import { toUtcDate } from '../flightTimes';
+import { ImportError, parseOrFail } from '../importFailure';
+import { findOnlyValue, omitUndefined, type ReadContext, type Reservation } from '../reservation';
 import { removeQuoting, unifyLineEnds } from '../text/lines';
 import { readText } from '../text/readText';
+import { tokenize } from '../text/tokenize';
+import { listTokens } from '../text/tokens';
 import { unpackPasses } from './archive';
 import { readBoardingPassCodes } from './boardingPassCode';
 import { readCalendar } from './calendar';
 import { detectBinaryFormat, detectTextFormat } from './detectFormat';
 import { parseHtml } from './html';
 import { parseJson } from './json';
-import { parseMail } from './mail';
 import { readSchemaOrg } from './schemaOrg';
 import { isWalletPass, readWalletPass } from './walletPass';
 
@@ -19,6 +21,8 @@ export type Source = string | Uint8Array;
 
 /** A forwarded mail, inside a forwarded mail, with an attachment. */
 const MAX_ATTACHMENT_DEPTH = 3;
+/** The mail parser takes quadratic time on a run of "=" in base64, which allows at most two. */
+const EXCESSIVE_PADDING = /(?:=\s?){1000}/;
 
 function countFields(reservations: Reservation[]): number {
   return sumBy(reservations, (reservation) => Object.keys(omitUndefined(reservation)).length);
@@ -39,22 +43,29 @@ function readBody(html: string, plainText: string, context: ReadContext): Reserv
   return countFields(fromHtml) > countFields(fromPlainText) ? fromHtml : fromPlainText;
 }
 
-async function readMail(
-  source: Source,
-  outerContext: ReadContext,
-  depth: number,
-): Promise<Reservation[]> {
-  const { date, html = '', text = '', attachments } = await parseMail(source);
+/** A subject adds only a reference, because its dates and cities are often those of a whole trip. */
+function addSubjectReference(
+  reservations: Reservation[],
+  subject: string,
+  context: ReadContext,
+): Reservation[] {
+  const references = listTokens(tokenize(subject, context), 'reference');
+  const confirmation = findOnlyValue(references.map(({ value }) => value));
+  if (reservations.some((reservation) => reservation.confirmation)) return reservations;
+  return reservations.map((reservation) => ({ ...reservation, confirmation }));
+}
+
+function readMail(source: Source, outerContext: ReadContext, depth: number): Reservation[] {
+  const { date, subject = '', body, attachments } = parseOrFail(() => parseMail(source));
   const context = {
     ...outerContext,
-    referenceDate: parseTimestamp(date).date ?? outerContext.referenceDate,
+    referenceDate: toUtcDate(date) ?? outerContext.referenceDate,
   };
-  const readings = [readBody(html, text, context)];
+  const readings = [readBody(body.html ?? '', body.text ?? '', context)];
   let attachmentError: ImportError | undefined;
   for (const { content } of depth < MAX_ATTACHMENT_DEPTH ? attachments : []) {
     try {
-      const attachment = typeof content === 'string' ? content : new Uint8Array(content);
-      readings.push(await readSource(attachment, context, depth + 1));
+      readings.push(readSource(content, context, depth + 1));
     } catch (error) {
       if (!(error instanceof ImportError)) throw error;
       // Nearly every mail carries a logo, so a picture explains nothing.
@@ -63,15 +74,11 @@ async function readMail(
   }
   const reservations = readings.flat();
   if (reservations.length === 0 && attachmentError) throw attachmentError;
-  return reservations;
+  return addSubjectReference(reservations, subject, context);
 }
 
 /** Every mention of a reservation in `source`. Throws `ImportError` for a source it cannot open. */
-export async function readSource(
-  source: Source,
-  context: ReadContext,
-  depth: number = 0,
-): Promise<Reservation[]> {
+export function readSource(source: Source, context: ReadContext, depth: number = 0): Reservation[] {
   const decoder = new TextDecoder();
   if (typeof source !== 'string') {
     const format = detectBinaryFormat(source);
@@ -91,6 +98,7 @@ export async function readSource(
     case 'json':
       return readJson(text, context);
     case 'mail':
+      if (EXCESSIVE_PADDING.test(text)) throw new ImportError('damaged');
       // Bytes that are not UTF-8 belong to a part that declares its own character set.
       return readMail(text.includes('\ufffd') ? source : text, context, depth);
     case 'html':

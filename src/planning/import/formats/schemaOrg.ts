@@ -20,7 +20,7 @@ import { getObject, getString, isJsonObject, listObjects, type JsonObject } from
 
 /** As ISO 8601. Some senders write a timestamp in their local spelling instead. */
 function readTimestamp(value: unknown, context: ReadContext): string | undefined {
-  const text = getString(value);
+  const text = cleanText(getString(value));
   if (!text || parseTimestamp(text).date) return text;
   const tokens = tokenize(text, context)[0]?.tokens ?? [];
   const [date] = filterTokens(tokens, 'date');
@@ -30,7 +30,7 @@ function readTimestamp(value: unknown, context: ReadContext): string | undefined
 
 function readAirport(value: unknown, context: ReadContext): string | undefined {
   const airport = getObject(value);
-  const name = getString(airport.name ?? value) ?? '';
+  const name = cleanText(getString(airport.name ?? value)) ?? '';
   return (
     cleanAirportCode(getString(airport.iatacode)) ??
     readSingleFlight(tokenize(`From: ${name}`, context), context).fromAirport

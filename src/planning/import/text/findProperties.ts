@@ -55,7 +55,8 @@ const PERSON_FIELD = new RegExp(`\\b${PERSON_LABEL}\\b`);
 const NOT_AN_ADDRESS = new RegExp(
   `[LDTR:@+$€£!?]|\\b(?:${STAY_WORD}|tel|phone|fax|www|adults?|eur|usd|gbp|stars?)\\b`,
 );
-const STREET_OR_POSTCODE = /[a-z]{3}[.,]? \d|\d[a-z]?,? [a-z]/;
+/** "Musterweg 7", "7a High Street" or "SE1 7PB". */
+const STREET_OR_POSTCODE = /[a-z]{3}[.,]? \d|\d[a-z]?,? [a-z]|\b[a-z]{1,2}\d\w? \d[a-z]{2}\b/;
 /** A number after "Tel" or "Phone", or a line that starts with "+". */
 const PHONE =
   /(?:\b(?:tel|phone|telephone|telefono?)[.: ]{1,4}|^(?=\+))([+(\d][-+\d ()./]{5,22}\d)/;

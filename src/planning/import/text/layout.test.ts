@@ -7,6 +7,7 @@ test.each([
   ['a meridiem on its own line', '2:25\npm\n5:05\npm'],
   ['no space before a name', '2:25 PMLondon Heathrow\n5:05 PMNew York JFK'],
   ['one header for both', 'Departs/ Arrives\tSeat\n14:25 17:05\t12C'],
+  ['each one in both clocks', 'Depart\tArrive\n2:25pm / 14:25\n5:05pm / 17:05'],
   ['each one restated in brackets', 'Depart\tArrive\n1425 hrs (2:25PM)\n1705 hrs (5:05PM)'],
 ])('reads times with %s', (_layout, text) =>
   expectFields(`${ROUTE}\n${text}`, { depTime: '14:25', arrTime: '17:05' }),

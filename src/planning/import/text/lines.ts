@@ -17,6 +17,8 @@ const CHAT_PREFIX = new RegExp(
   `^(?:\\[${CHAT_TIMESTAMP}\\]|${CHAT_DATE}, ${CHAT_TIME} -) [^:\\n]{1,40}: `,
   'gim',
 );
+/** In "12:30 am 17. Juli", "am" is German for "on". */
+const GERMAN_DATE_PREPOSITION = /\bam (?=\d\d?\. [a-z]|[a-z]{2,7}tag\b|mittwoch)/gi;
 const HORIZONTAL_RULE = /^[-=_ ]*$/;
 
 const foldedCharacters = new Map<string, string>();
@@ -52,6 +54,7 @@ export function splitLines(text: string): Line[] {
     .replace(INVISIBLE_CHARACTERS, '')
     .replace(LINKS, ' ')
     .replace(CHAT_PREFIX, '')
+    .replace(GERMAN_DATE_PREPOSITION, '')
     .replaceAll('*', ' ');
   return normalizeLayout(cleanText)
     .flatMap((line) => line.match(LINE_CHUNK) ?? [])

@@ -58,3 +58,13 @@ test.each([
 ])('reads the title in %j as %s', (text, title) =>
   expectFields(`${text}\nCheck-in: 10 June\nCheck-out: 14 June`, { title }),
 );
+
+test('does not count the night of a fee', () =>
+  expectFields('Check-in: 10 June\nNo-show fee: 1 night\n4 nights', {
+    checkOutDate: '2027-06-14',
+  }));
+
+test('reads an address that has a British postcode and no house number', () =>
+  expectFields('Example Inn\nHigh Road, London SE1 7PB\nCheck-in: 10 June\nCheck-out: 14 June', {
+    address: 'High Road, London SE1 7PB',
+  }));

@@ -12,6 +12,7 @@ describe('times', () => {
     '18h25',
     '18.25 Uhr',
     '1825',
+    '1825H',
     '6:25 in the evening',
     '오후 6:25',
   ])('reads %s', (time) => expectFields(`${ROUTE}\nDeparture: ${time}`, { depTime: '18:25' }));
@@ -48,6 +49,9 @@ describe('times', () => {
   ])('reads the start of %s as %s', (range, depTime) =>
     expectFields(`${ROUTE} ${range}`, { depTime }),
   );
+
+  test('does not take the German "am" for a meridiem', () =>
+    expectFields('Flug LH400 FRA-JFK, Abflug 12:30 am 17. Juli 2027', { depTime: '12:30' }));
 
   test('ends a sentence at the full stop after "pm"', () =>
     expectFields(`${ROUTE} 2.25pm-5pm. Meet me around 5:45, my number is 0412 345 678`, {

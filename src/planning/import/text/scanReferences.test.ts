@@ -29,6 +29,7 @@ test.each([
   'ref is QX7T2M',
   '[Reservation Number] QX7T2M',
   'Conf# QX7T2M',
+  'Booking reference no.\nQX7T2M',
   '予約番号 QX7T2M',
 ])('reads the reference in %j', (text) =>
   expectFields(`${text}\n${ROUTE}`, { confirmation: 'QX7T2M' }),

@@ -12,7 +12,7 @@ import {
 const CODE = '[a-z\\d](?:[a-z\\d]|[-.](?=[a-z\\d])){4,24}';
 const BRACKETED_NOTE = '(?: ?\\([a-z ]{1,20}\\))';
 /** "Booking ref. no. (PNR) is". */
-const LABEL = `(?<![a-z])${REFERENCE_LABEL}(?![a-z])\\.?(?: ${NUMBER_WORD})?${BRACKETED_NOTE}?(?: is| lautet| est| es)?`;
+const LABEL = `(?<![a-z])${REFERENCE_LABEL}(?![a-z])\\.?(?: ${NUMBER_WORD}\\.?)?${BRACKETED_NOTE}?(?: is| lautet| est| es)?`;
 /** The "DL/" of "DL/ABC123". */
 const AIRLINE_PREFIX = '(?:[a-z\\d]{2}/)';
 const LABELLED_CODE = new RegExp(

@@ -28,7 +28,7 @@ const SEPARATED = new RegExp(
 const WHOLE_HOUR = new RegExp(`\\b(\\d\\d?) ?(?:${AM_OR_PM}(?!(?<= am) D)|uhr\\b)`, 'g');
 const NOON = /\b(?:12 )?(?<!T )(?:noon|midday)\b/g;
 /** "0505" or "615P", as reservation systems print times. */
-const UNSEPARATED = new RegExp(`\\b(\\d\\d?)(\\d\\d)(?:${MERIDIEM}|\\b(?![.,:/]\\d))`, 'g');
+const UNSEPARATED = new RegExp(`\\b(\\d\\d?)(\\d\\d)(?:${MERIDIEM}|(?=h)|\\b(?![.,:/]\\d))`, 'g');
 const TIME_WITH_OPTIONAL_IST = /\d:\d\d(?: ?[ap]m| hrs)?( \(?ist\b)?/gi;
 
 const AFTER_LABEL_OR_DATE = /[LDT](?: time)?[-:., >]{0,4}(?:at|um|ab|bis|from|until|by|ore)? ?$/;
@@ -39,8 +39,9 @@ const AFTER_PM_WORD = /(?:오후|下午|晚上|午後) ?$/;
 const BEFORE_PM_WORD =
   /^ (?:(?:in the|this|that) (?:afternoon|evening)|tonight|abends|du soir|de la tarde)\b/;
 const BEFORE_PM_RANGE_END = /^ ?(?:-|to) ?(\d\d?)(?:[:.]\d\d)? ?p\.?m\b/;
+const GAP_BEFORE_RESTATEMENT = /[(/] ?$/;
 const BEFORE_UTC = /^(?:z| \(?utc)\b(?! ?[+-])/;
-const BEFORE_HOURS = /^ ?(?:hrs|hours)\b/;
+const BEFORE_HOURS = /^(?:h| ?hrs| ?hours)\b/;
 const AFTER_LABEL = /L(?: time)?[:. ]{1,3}$/;
 /** Digits here are a phone number, a price or a count. */
 const AFTER_WORD_OR_CURRENCY = /(?:[a-z]{3}|\b(?:is|on|no|rs)|[$€£₹¥])[.:# ]{0,2}$/;
@@ -119,7 +120,10 @@ export function removeRestatedTimes(line: Line): void {
   line.tokens = line.tokens.filter((token, index, tokens) => {
     const previous = tokens[index - 1];
     if (token.kind !== 'time' || previous?.kind !== 'time') return true;
-    return token.value !== previous.value || line.masked[token.start - 1] !== '(';
+    return (
+      token.value !== previous.value ||
+      !GAP_BEFORE_RESTATEMENT.test(line.masked.slice(previous.end, token.start))
+    );
   });
 }
 

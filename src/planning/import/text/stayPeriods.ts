@@ -21,8 +21,10 @@ const CHECK_OUT_ROLES: Partial<Record<Role, Role>> = {
 
 const MENTIONS_LODGING = new RegExp(`\\b(?:${LODGING_WORD}|${PROPERTY_LABEL}|${STAY_WORD})\\b`);
 const MENTIONS_PROPERTY = new RegExp(`\\b(?:${LODGING_WORD}|${PROPERTY_LABEL}|check-? ?out)\\b`);
+/** The start of a cell, or the text after a date or label. "No-show fee: 1 night" has neither. */
+const COUNT_START = '(?:^| {2}|[DLT][-,:( ]{1,3}(?:for )?)';
 /** "7 nights" or "Nights: 7". */
-const NIGHT_COUNT = new RegExp(`\\b(\\d\\d?) ${NIGHT_WORD}\\b|\\bnights: *(\\d\\d?)$`);
+const NIGHT_COUNT = new RegExp(`${COUNT_START}(\\d\\d?) ${NIGHT_WORD}\\b|\\bnights: *(\\d\\d?)$`);
 /** How many lines below the check-in date the number of nights may be. */
 const MAX_NIGHT_COUNT_DISTANCE = 2;
 

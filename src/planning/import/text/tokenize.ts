@@ -2,7 +2,6 @@ import { createLazy } from '../../../model/memoize';
 import type { ReadContext } from '../reservation';
 import { assignRoles } from './assignRoles';
 import { splitLines } from './lines';
-import { markSupersededValues } from './scheduleChanges';
 import { resolveDates } from './resolveDates';
 import { scanAirports } from './scanAirports';
 import { scanDates } from './scanDates';
@@ -10,6 +9,7 @@ import { listNamedAirlines, scanFlightNumbers } from './scanFlightNumbers';
 import { scanReferences } from './scanReferences';
 import { scanAbbreviatedTerminals, scanTerminals } from './scanTerminals';
 import { removeRestatedTimes, scanTimes, scanUnseparatedTimes, usesIndianTime } from './scanTimes';
+import { markSupersededValues } from './scheduleChanges';
 import { scanPattern, type Line, type TextProfile } from './tokens';
 import { ROLE_LABELS } from './vocabulary';
 
