@@ -18,6 +18,7 @@ module.exports = defineConfig([
     files: ['**/*.{ts,tsx}'],
     rules: {
       'max-lines': ['error', 300],
+      'import/order': ['error', { alphabetize: { order: 'asc', caseInsensitive: true } }],
       'no-nested-ternary': 'error',
       // Data files load on first use through `require`; `import()` would fetch on the web.
       '@typescript-eslint/no-require-imports': ['error', { allow: ['\\.json$'] }],

@@ -2,12 +2,12 @@ import { readdirSync } from 'node:fs';
 import path from 'node:path';
 import { tuple } from 'yup';
 import { createEnumField, textField } from '../../src/model/schemaFields';
-import type { DataSource } from '../../src/reference/dataset';
 import {
   ADVICE_PUBLISHERS,
   type AdvicePage,
   type AdvicePublisher,
 } from '../../src/reference/advicePage';
+import type { DataSource } from '../../src/reference/dataset';
 import { reviewDateField } from './datasetCheck';
 import { readJson } from './files';
 

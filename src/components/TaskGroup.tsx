@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import type { TaskDraft } from '../model/task';
 import type { Trip } from '../model/trip';
 import { getTaskState } from '../planning/timeline/taskState';
-import { FoldingCard } from './FoldingCard';
+import { CollapsibleCard } from './CollapsibleCard';
 import { IconButton } from './IconButton';
 import { openLink } from './openLink';
 import { TaskRow } from './TaskRow';
@@ -30,7 +30,7 @@ export function TaskGroup({ title, trip, tasks }: TaskGroupProps): ReactElement 
   if (tasks.length === 0) return null;
   const doneCount = tasks.filter((task) => getTaskState(trip, task).done).length;
   return (
-    <FoldingCard
+    <CollapsibleCard
       title={title}
       badge={{ status: 'neutral', label: `${doneCount}/${tasks.length}` }}
       isInitiallyExpanded={doneCount < tasks.length}
@@ -38,6 +38,6 @@ export function TaskGroup({ title, trip, tasks }: TaskGroupProps): ReactElement 
       {tasks.map((task) => (
         <TaskRow key={task.id} trip={trip} task={task} trailing={renderLinkButton(task)} />
       ))}
-    </FoldingCard>
+    </CollapsibleCard>
   );
 }

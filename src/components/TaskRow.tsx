@@ -4,10 +4,10 @@ import type { TaskDraft } from '../model/task';
 import type { Trip } from '../model/trip';
 import { getTaskState, setTaskDone, type TaskState } from '../planning/timeline/taskState';
 import { useUpdateTrip } from '../store/hooks';
+import { CheckboxRow, type CheckboxRowProps } from './CheckboxRow';
 import { showToast } from './feedback/feedbackStore';
-import { TickRow, type TickRowProps } from './TickRow';
 
-type RowContent = Pick<TickRowProps, 'detail' | 'spokenDetail' | 'trailing' | 'children'>;
+type RowContent = Pick<CheckboxRowProps, 'detail' | 'spokenDetail' | 'trailing' | 'children'>;
 
 interface TaskStateRowProps extends RowContent {
   tripId: string;
@@ -46,7 +46,7 @@ export function TaskStateRow({
   }
 
   return (
-    <TickRow
+    <CheckboxRow
       title={task.title}
       detail={detail}
       warning={task.reopenedReason}
@@ -56,7 +56,7 @@ export function TaskStateRow({
       trailing={trailing}
     >
       {children}
-    </TickRow>
+    </CheckboxRow>
   );
 }
 

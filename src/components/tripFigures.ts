@@ -4,13 +4,13 @@ import type { PlanContext } from '../planning/context';
 import { formatCountdown } from '../planning/route/countdown';
 import { countTripDays, getTripPhase, isTripLengthAssumed } from '../planning/route/tripDates';
 import { countOpenTasks } from '../planning/timeline/summary';
-import type { HeaderFigure } from './layout/SkyHeader';
+import type { HeaderFigure } from './layout/HeroHeader';
 
 function createCountFigure(count: number, singular: string, plural: string): HeaderFigure {
   return { value: String(count), label: count === 1 ? singular : plural };
 }
 
-/** The three figures of a trip in a sky header. */
+/** The three figures of a trip in a hero header. */
 export function listTripFigures(trip: Trip, context: PlanContext): HeaderFigure[] {
   const daysToGo = countDaysBetween(context.today, trip.departDate);
   const length = isTripLengthAssumed(trip)

@@ -66,6 +66,6 @@ export function getEntry(trip: Trip, name: string) {
   return entry;
 }
 
-export function tickItem(trip: Trip, name: string) {
+export function checkItem(trip: Trip, name: string) {
   return setItemsPacked(trip, [getEntry(trip, name)], true);
 }

@@ -18,8 +18,8 @@ import {
   type CityRecord,
 } from '../../../src/reference/emergency/missions';
 import { findCountry } from '../../../src/reference/places/countries';
-import { countryCodeField, readRecords, webUrlField, type SubjectCheck } from '../datasetCheck';
 import { advicePageField } from '../advice';
+import { countryCodeField, readRecords, webUrlField, type SubjectCheck } from '../datasetCheck';
 
 const INTERNATIONAL_PHONE_PATTERN = /^\+\d[\d ]+$/;
 

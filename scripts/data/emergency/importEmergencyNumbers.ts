@@ -5,8 +5,8 @@ import {
   type EmergencyService,
 } from '../../../src/reference/emergency/emergencyNumbers';
 import { findCountry, getCountryNameInSentence } from '../../../src/reference/places/countries';
-import { readCsv, readJson, writeDataset } from '../files';
 import { ADVICE_SOURCES, toAdvicePage } from '../advice';
+import { readCsv, readJson, writeDataset } from '../files';
 import { CAVEATS, FALLBACK_COUNTRIES } from './numberOverrides';
 import { getDigits } from './phoneNumbers';
 

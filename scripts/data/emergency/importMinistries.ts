@@ -3,8 +3,8 @@ import {
   type Ministry,
   type UkConsularPageRecord,
 } from '../../../src/reference/emergency/ministries';
-import { readCsv, writeDataset } from '../files';
 import { ADVICE_SOURCES } from '../advice';
+import { readCsv, writeDataset } from '../files';
 
 const UNDATED_NOTE = 'Verify: from an undated list';
 const PHONE_NOTES: Record<string, string> = { US: 'Verify: undated, and listed with office hours' };

@@ -11,8 +11,8 @@ import {
   type Mission,
 } from '../../../src/reference/emergency/missions';
 import { findCountry } from '../../../src/reference/places/countries';
-import { writeDataset } from '../files';
 import { ADVICE_SOURCES } from '../advice';
+import { writeDataset } from '../files';
 import { findCityInText } from './cities';
 import {
   createCityLister,

@@ -1,5 +1,5 @@
-import type { CodeList, EntryCategory } from '../../../src/reference/entry/entryTerms';
 import type { AdvicePublisher } from '../../../src/reference/advicePage';
+import type { CodeList, EntryCategory } from '../../../src/reference/entry/entryTerms';
 import { SCHENGEN_CODES } from './regions';
 
 /** The advice states no length, so the matrix's is kept when the categories agree. */

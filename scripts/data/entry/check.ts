@@ -12,8 +12,8 @@ import { ENTRY_CATEGORIES } from '../../../src/reference/entry/entryTerms';
 import { findOfficialPage, PORTAL_KINDS } from '../../../src/reference/entry/portals';
 import { findCountry } from '../../../src/reference/places/countries';
 import { SCHENGEN_AREA } from '../../../src/reference/places/entryAreas';
-import { countryCodeField, reviewDateField, webUrlField, type SubjectCheck } from '../datasetCheck';
 import { advicePageField } from '../advice';
+import { countryCodeField, reviewDateField, webUrlField, type SubjectCheck } from '../datasetCheck';
 
 export { describeCoverage } from './coverage';
 

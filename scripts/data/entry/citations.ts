@@ -1,7 +1,7 @@
 import type { Citation } from '../../../src/model/finding';
+import { citeAdvicePage } from '../../../src/reference/advicePage';
 import type { DataSource } from '../../../src/reference/dataset';
 import { findOwnAdvice } from '../../../src/reference/entry/entryAdvice';
-import { citeAdvicePage } from '../../../src/reference/advicePage';
 
 /** The day on which the undated source copies were read. */
 const UNDATED_READ_DATE = '2027-01-07';

@@ -5,12 +5,12 @@ import {
   getEntryRequirement,
   type EntryRequirement,
 } from '../../../src/planning/documents/entryRequirement';
+import { citeAdvicePage } from '../../../src/reference/advicePage';
 import { listArrivalCards } from '../../../src/reference/entry/arrivalCards';
 import { listEntryAdvice, type EntryAdvice } from '../../../src/reference/entry/entryAdvice';
 import { listEntryNotices } from '../../../src/reference/entry/entryNotices';
 import { listEntryRules } from '../../../src/reference/entry/entryRules';
 import { listPassportCountries, VISA_MATRIX_DATE } from '../../../src/reference/entry/visaMatrix';
-import { citeAdvicePage } from '../../../src/reference/advicePage';
 import { listCountries } from '../../../src/reference/places/countries';
 
 const BASIS_LABELS: Record<Citation['basis'], string> = {

@@ -1,4 +1,5 @@
 import { compareStrings } from '../../../src/model/text';
+import type { AdvicePublisher } from '../../../src/reference/advicePage';
 import {
   ADVICE_AUDIENCES,
   PROOFS,
@@ -7,8 +8,6 @@ import {
 } from '../../../src/reference/entry/entryAdvice';
 import { hasCode } from '../../../src/reference/entry/entryTerms';
 import { findMatrixTerms, type MatrixCell } from '../../../src/reference/entry/visaMatrix';
-import type { AdvicePublisher } from '../../../src/reference/advicePage';
-import { writeDataset } from '../files';
 import {
   ADVICE_SOURCES,
   getChapterText,
@@ -17,6 +16,7 @@ import {
   type Advice,
   type AdviceChapter,
 } from '../advice';
+import { writeDataset } from '../files';
 import { ADVICE_ANSWERS } from './adviceAnswers';
 import { parseQuickFacts, readPassportRules, type QuickFacts } from './passportRules';
 

@@ -1,9 +1,9 @@
+import { citeAdvicePage } from '../../../src/reference/advicePage';
 import type { ArrivalCard, CardRequirement } from '../../../src/reference/entry/arrivalCards';
 import { hasCode } from '../../../src/reference/entry/entryTerms';
-import { citeAdvicePage } from '../../../src/reference/advicePage';
 import { getCountryNameInSentence } from '../../../src/reference/places/countries';
-import { writeDataset } from '../files';
 import { ADVICE_SOURCES, toAdvicePage } from '../advice';
+import { writeDataset } from '../files';
 import { citeSource, SECONDARY_SOURCE } from './citations';
 import { readPortalRows, type PortalRow } from './importPortals';
 

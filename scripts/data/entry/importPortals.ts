@@ -1,6 +1,6 @@
 import type { Portal, PortalKind } from '../../../src/reference/entry/portals';
-import { readCsv, writeDataset } from '../files';
 import { ADVICE_SOURCES } from '../advice';
+import { readCsv, writeDataset } from '../files';
 import { SECONDARY_SOURCE } from './citations';
 
 export type PortalRow = Record<

@@ -1,6 +1,6 @@
 import type { DataSource } from '../../../src/reference/dataset';
-import { writeDataset } from '../files';
 import { ADVICE_SOURCES } from '../advice';
+import { writeDataset } from '../files';
 import { SECONDARY_SOURCE } from './citations';
 import { readCorrectionRules } from './correctionRules';
 import {

@@ -1,5 +1,6 @@
 import { groupBy } from '../../../src/model/collections';
 import { addMonths } from '../../../src/model/dates';
+import { citeAdvicePage } from '../../../src/reference/advicePage';
 import { findOwnAdvice } from '../../../src/reference/entry/entryAdvice';
 import type { EntryRule } from '../../../src/reference/entry/entryRules';
 import { hasCode, type EntryTerms } from '../../../src/reference/entry/entryTerms';
@@ -8,7 +9,6 @@ import {
   findMatrixTerms,
   listPassportCountries,
 } from '../../../src/reference/entry/visaMatrix';
-import { citeAdvicePage } from '../../../src/reference/advicePage';
 import { readJson } from '../files';
 import { citeSource, type Provenance } from './citations';
 import { parseStatus } from './importMatrix';

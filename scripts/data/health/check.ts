@@ -1,8 +1,8 @@
 import { array, boolean, number, object, tuple } from 'yup';
+import { isCitationOutdated } from '../../../src/model/citationAge';
 import { removeDuplicates, sumBy } from '../../../src/model/collections';
 import type { IsoDate } from '../../../src/model/dates';
 import { createEnumField, createListField, textField } from '../../../src/model/schemaFields';
-import { isCitationOutdated } from '../../../src/model/citationAge';
 import { citeAdvicePage } from '../../../src/reference/advicePage';
 import { HEALTH_TOPICS, type HealthTopicRecord } from '../../../src/reference/health/healthTopics';
 import {
@@ -13,8 +13,8 @@ import {
 } from '../../../src/reference/health/medicationRules';
 import { SUBSTANCE_CLASSES, type SubstanceRecord } from '../../../src/reference/health/substances';
 import { CERTIFICATE_SCOPES } from '../../../src/reference/health/yellowFever';
-import { countryCodeField, readRecords, webUrlField, type SubjectCheck } from '../datasetCheck';
 import { advicePageField } from '../advice';
+import { countryCodeField, readRecords, webUrlField, type SubjectCheck } from '../datasetCheck';
 
 const substances = readRecords<SubstanceRecord>('health/substances.json');
 const ruleTargets = [

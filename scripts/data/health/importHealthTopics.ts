@@ -4,7 +4,6 @@ import {
   type HealthTopic,
   type HealthTopicRecord,
 } from '../../../src/reference/health/healthTopics';
-import { writeDataset } from '../files';
 import {
   ADVICE_SOURCES,
   getChapterText,
@@ -13,6 +12,7 @@ import {
   type Advice,
   type AdviceChapter,
 } from '../advice';
+import { writeDataset } from '../files';
 
 type TopicPatterns = Partial<Record<HealthTopic, RegExp>>;
 

@@ -5,8 +5,8 @@ import {
   type MedicationRule,
   type RuleEffect,
 } from '../../../src/reference/health/medicationRules';
-import { readCsv, readJson, writeDataset } from '../files';
 import { ADVICE_SOURCES, getChapterText, toAdvicePage, type Advice } from '../advice';
+import { readCsv, readJson, writeDataset } from '../files';
 
 type RuleColumn =
   | 'country'

@@ -1,7 +1,7 @@
 import { compareStrings } from '../../../src/model/text';
 import type { YellowFeverRule } from '../../../src/reference/health/yellowFever';
-import { readCsv, writeDataset } from '../files';
 import { ADVICE_SOURCES, getChapterText, readAdvice, toAdvicePage } from '../advice';
+import { readCsv, writeDataset } from '../files';
 
 type RuleTerms = Omit<YellowFeverRule, 'country' | 'hasRisk' | 'page'>;
 type HealthColumn = 'country' | 'yellowFeverRisk' | 'yellowFeverCertificate' | 'url' | 'copyDate';

@@ -1,7 +1,7 @@
 import currencyData from 'cldr-core/supplemental/currencyData.json';
 import { currencies } from 'countries-list/currencies';
-import { listCountries } from '../../../src/reference/places/countries';
 import type { CurrencyRecord } from '../../../src/reference/money/currencies';
+import { listCountries } from '../../../src/reference/places/countries';
 import { writeDataset } from '../files';
 
 const { fractions } = currencyData.supplemental.currencyData;

@@ -9,7 +9,7 @@ type ListProps = Pick<
 interface ListOptions {
   /** Room below the last row for a floating control. */
   clearance?: number;
-  /** For a list that starts with a sky header. Its rows then set their own side margins. */
+  /** For a list that starts with a hero header. Its rows then set their own side margins. */
   isFullWidth?: boolean;
 }
 

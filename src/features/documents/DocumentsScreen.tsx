@@ -11,7 +11,7 @@ import { collectTasks } from '../../planning/documents/tasks';
 import { getVerdict } from '../../planning/documents/verdict';
 import type { TripScreenProps } from '../../routes';
 import { usePlanContext } from '../../store/planContext';
-import { BorderDetails, FoldingBorder } from './components/BorderDetails';
+import { BorderDetails, CollapsibleBorder } from './components/BorderDetails';
 import { PermitsSection } from './components/PermitsSection';
 import { VerdictCard } from './components/VerdictCard';
 
@@ -36,7 +36,11 @@ export function DocumentsScreen({ trip }: TripScreenProps): ReactElement {
         renderItem={({ item }) => (
           <View className="gap-3 pt-3">
             {hasSeveralBorders ? (
-              <FoldingBorder trip={trip} plan={item} isInitiallyExpanded={item === problemBorder} />
+              <CollapsibleBorder
+                trip={trip}
+                plan={item}
+                isInitiallyExpanded={item === problemBorder}
+              />
             ) : (
               <BorderDetails trip={trip} plan={item} />
             )}

@@ -16,14 +16,14 @@ import { EXPORT_PDF_LABEL } from '../../services/print';
 import { useUnits } from '../../store/hooks';
 import { usePlanContext } from '../../store/planContext';
 import { ExportSettings } from './components/ExportSettings';
-import { PaperBlock } from './components/PaperBlock';
+import { PreviewBlockView } from './components/PreviewBlockView';
 import { listPreviewBlocks, type PreviewBlock } from './previewBlocks';
 import { useExportActions } from './useExportActions';
 
 const FIRST_SCREEN_BLOCK_COUNT = 12;
 
 function renderBlock({ item }: ListRenderItemInfo<PreviewBlock>): ReactElement {
-  return <PaperBlock block={item} />;
+  return <PreviewBlockView block={item} />;
 }
 
 export function ExportScreen({ trip }: TripScreenProps): ReactElement {

@@ -3,7 +3,7 @@ import type { DocumentGroup, DocumentRow, PlanDocument } from '../../planning/ex
 /** The document as a flat list, so that the preview of a long trip can be virtualized. */
 export type PreviewBlock =
   | { kind: 'cover'; document: PlanDocument }
-  | { kind: 'sectionTitle' | 'heading' | 'sheetEnd'; text: string }
+  | { kind: 'sectionTitle' | 'heading' | 'pageEnd'; text: string }
   | { kind: 'row'; row: DocumentRow };
 
 function listGroupBlocks({ heading, rows }: DocumentGroup): PreviewBlock[] {
@@ -15,11 +15,11 @@ export function listPreviewBlocks(document: PlanDocument): PreviewBlock[] {
   return [
     { kind: 'cover', document },
     ...document.summary.flatMap(listGroupBlocks),
-    { kind: 'sheetEnd', text: document.footnote },
+    { kind: 'pageEnd', text: document.footnote },
     ...document.sections.flatMap(({ title, groups }): PreviewBlock[] => [
       { kind: 'sectionTitle', text: title },
       ...groups.flatMap(listGroupBlocks),
-      { kind: 'sheetEnd', text: '' },
+      { kind: 'pageEnd', text: '' },
     ]),
   ];
 }

@@ -4,8 +4,8 @@ import { ScrollView, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { IconButton } from '../../components/IconButton';
 import { AfterFirstFrame } from '../../components/layout/AfterFirstFrame';
+import { HeroHeader, HeroScreen } from '../../components/layout/HeroHeader';
 import { useContentPadding } from '../../components/layout/PageBody';
-import { SkyHeader, SkyPage } from '../../components/layout/SkyHeader';
 import { Text } from '../../components/Text';
 import { listTripFigures } from '../../components/tripFigures';
 import { formatTripDates } from '../../planning/route/tripDates';
@@ -21,7 +21,7 @@ export function OverviewScreen({ trip }: TripScreenProps): ReactElement {
   const padding = useContentPadding();
 
   return (
-    <SkyPage>
+    <HeroScreen>
       <View className="flex-row bg-header px-1.5 pt-1">
         <IconButton
           icon="chevron-back"
@@ -31,7 +31,7 @@ export function OverviewScreen({ trip }: TripScreenProps): ReactElement {
         />
       </View>
       <ScrollView>
-        <SkyHeader
+        <HeroHeader
           isUnderToolbar
           eyebrow={getCountryName(trip.destCountry)}
           headline={`${trip.originAirport} → ${trip.destAirport}`}
@@ -59,6 +59,6 @@ export function OverviewScreen({ trip }: TripScreenProps): ReactElement {
           </AfterFirstFrame>
         </View>
       </ScrollView>
-    </SkyPage>
+    </HeroScreen>
   );
 }

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { buildLeg, buildTrip } from '../../../dev/samples/builders';
 import { enterText } from '../../../test/support/fields';
 import { matchLabelStart } from '../../../test/support/labels';
-import { buildParisWeekend, getEntry, listEntries, tickItem } from '../../../test/support/packing';
+import { buildParisWeekend, getEntry, listEntries, checkItem } from '../../../test/support/packing';
 import { pressControl, renderSection } from '../../../test/support/renderApp';
 import { LIMITS } from '../../model/limits';
 import { updatePacking, type PackingItem } from '../../model/packing';
@@ -115,7 +115,7 @@ test('an item can be reordered without dragging', async () => {
 });
 
 test('unticks everything for the way home', async () => {
-  await renderSection('Packing', tickItem(tickItem(buildParisWeekend(), 'Passport'), 'Socks'));
+  await renderSection('Packing', checkItem(checkItem(buildParisWeekend(), 'Passport'), 'Socks'));
   await pressControl('List options');
   await pressControl(matchLabelStart('Untick all for the way home'));
   expect(screen.getByText(/^0 of \d+ packed$/)).toBeOnTheScreen();

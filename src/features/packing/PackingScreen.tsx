@@ -31,7 +31,7 @@ export function PackingScreen({ trip }: TripScreenProps): ReactElement {
   const updateTrip = useUpdateTrip(trip.id);
   const entries = classifyEntries(trip, context);
   const [selectedBag, setSelectedBag] = useState<Bag>('carry');
-  const [foldedKeys, setFoldedKeys] = useState(() => listFinishedGroupKeys(entries.listed));
+  const [collapsedKeys, setCollapsedKeys] = useState(() => listFinishedGroupKeys(entries.listed));
   const [sheet, setSheet] = useState<OpenSheet>();
   const bag = hasCheckedBag(trip) ? selectedBag : 'carry';
   const editedEntry =
@@ -43,7 +43,7 @@ export function PackingScreen({ trip }: TripScreenProps): ReactElement {
   }, [hasBeenOpened, updateTrip]);
 
   const toggleGroup = useCallback(
-    (key: string) => setFoldedKeys((keys) => toggleItem(keys, key)),
+    (key: string) => setCollapsedKeys((keys) => toggleItem(keys, key)),
     [],
   );
   const editEntry = useCallback(
@@ -57,7 +57,7 @@ export function PackingScreen({ trip }: TripScreenProps): ReactElement {
     const id = createId();
     if (!updateTrip((current) => addItem(current, id, details))) return false;
     setSelectedBag(details.bag);
-    setFoldedKeys(foldedKeys.filter((key) => key !== getGroupKey(details)));
+    setCollapsedKeys(collapsedKeys.filter((key) => key !== getGroupKey(details)));
     showToast({ message: `Added “${details.name}” to ${CATEGORY_LABELS[details.category]}` });
     return true;
   }
@@ -79,7 +79,7 @@ export function PackingScreen({ trip }: TripScreenProps): ReactElement {
       <ItemList
         tripId={trip.id}
         load={getBagLoads(trip, context)[bag]}
-        foldedKeys={foldedKeys}
+        collapsedKeys={collapsedKeys}
         onToggleGroup={toggleGroup}
         onEdit={editEntry}
         header={
@@ -110,7 +110,7 @@ export function PackingScreen({ trip }: TripScreenProps): ReactElement {
         <ListOptionsSheet
           tripId={trip.id}
           entries={entries}
-          onUntickAll={() => setFoldedKeys([])}
+          onUncheckAll={() => setCollapsedKeys([])}
           onClose={closeSheet}
         />
       )}

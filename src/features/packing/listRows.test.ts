@@ -1,4 +1,4 @@
-import { buildParisWeekend, tickItem } from '../../../test/support/packing';
+import { buildParisWeekend, checkItem } from '../../../test/support/packing';
 import { buildContext } from '../../../test/support/planContext';
 import { getBagLoads } from '../../planning/packing/bagWeights';
 import { buildRows, getGroupKey, listFinishedGroupKeys, resolveDrop } from './listRows';
@@ -6,8 +6,8 @@ import { buildRows, getGroupKey, listFinishedGroupKeys, resolveDrop } from './li
 const load = getBagLoads(buildParisWeekend(), buildContext()).carry;
 const HEALTH_KEY = getGroupKey({ bag: 'carry', category: 'health' });
 
-function dropPhone(targetKey: string, foldedKeys: string[] = [], offset = 0) {
-  const rows = buildRows(load, foldedKeys);
+function dropPhone(targetKey: string, collapsedKeys: string[] = [], offset = 0) {
+  const rows = buildRows(load, collapsedKeys);
   const findRowIndex = (key: string) => rows.findIndex((row) => row.key === key);
   const group = resolveDrop(
     rows,
@@ -41,7 +41,7 @@ test('a drop above the first header goes to the top of the first group', () => {
 });
 
 test('only a fully packed group counts as finished', () => {
-  const trip = tickItem(tickItem(buildParisWeekend(), 'Painkillers'), 'Phone');
+  const trip = checkItem(checkItem(buildParisWeekend(), 'Painkillers'), 'Phone');
   expect(listFinishedGroupKeys(getBagLoads(trip, buildContext()).carry.entries)).toEqual([
     HEALTH_KEY,
   ]);

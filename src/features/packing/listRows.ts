@@ -41,11 +41,14 @@ const getEntryRows = memoizeByIdentity(
   },
 );
 
-export function buildRows({ bag, entries }: BagLoad, foldedKeys: readonly string[]): PackingRow[] {
+export function buildRows(
+  { bag, entries }: BagLoad,
+  collapsedKeys: readonly string[],
+): PackingRow[] {
   return [...groupBy(entries, ({ category }) => category)].flatMap(
     ([category, group]): PackingRow[] => {
       const key = getGroupKey({ bag, category });
-      const isExpanded = !foldedKeys.includes(key);
+      const isExpanded = !collapsedKeys.includes(key);
       const entryRows = (isExpanded ? group : []).map(
         (entry, index) => getEntryRows(entry)[index === group.length - 1 ? 'last' : 'inner'],
       );

@@ -2,8 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 import { RowCard } from '../../components/Card';
+import { HeroHeader, HeroScreen } from '../../components/layout/HeroHeader';
 import { useContentPadding } from '../../components/layout/PageBody';
-import { SkyHeader, SkyPage } from '../../components/layout/SkyHeader';
 import { ListRow } from '../../components/ListRow';
 import { SectionHeading } from '../../components/SectionHeading';
 import { DATA_VERSION } from '../../reference/dataset';
@@ -21,9 +21,9 @@ export function SettingsScreen(): ReactElement {
   const padding = useContentPadding(SIZES.tabClearance);
   const isStoreLoaded = useIsStoreLoaded();
   return (
-    <SkyPage>
+    <HeroScreen>
       <ScrollView keyboardShouldPersistTaps="handled">
-        <SkyHeader eyebrow="Runup" headline="Settings" detail="No account. No tracking." />
+        <HeroHeader eyebrow="Runup" headline="Settings" detail="No account. No tracking." />
         <View className="-mt-2 gap-3" style={padding}>
           <UnreadableRecords />
           <ProfileCard />
@@ -55,6 +55,6 @@ export function SettingsScreen(): ReactElement {
           </RowCard>
         </View>
       </ScrollView>
-    </SkyPage>
+    </HeroScreen>
   );
 }

@@ -21,7 +21,7 @@ import { SIZES } from '../../theme/tokens';
 import { MilestoneHeader } from './components/MilestoneHeader';
 import { ProgressCard } from './components/ProgressCard';
 import { TaskCard } from './components/TaskCard';
-import { TaskForm } from './components/TaskForm';
+import { TaskSheet } from './components/TaskSheet';
 import { UnlistedTasksCard } from './components/UnlistedTasksCard';
 import { useTaskActions } from './useTaskActions';
 
@@ -133,7 +133,7 @@ export function TimelineScreen({ trip }: TripScreenProps): ReactElement {
         initialNumToRender={8}
       />
       {editedTaskId && (
-        <TaskForm trip={trip} taskId={editedTaskId} onClose={() => setEditedTaskId(undefined)} />
+        <TaskSheet trip={trip} taskId={editedTaskId} onClose={() => setEditedTaskId(undefined)} />
       )}
     </Screen>
   );

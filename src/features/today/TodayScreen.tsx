@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { SectionList, View } from 'react-native';
+import { CollapsibleHeader } from '../../components/CollapsibleCard';
 import { EmptyState } from '../../components/EmptyState';
-import { FoldingHeader } from '../../components/FoldingCard';
-import { SkyPage } from '../../components/layout/SkyHeader';
+import { HeroScreen } from '../../components/layout/HeroHeader';
 import { useListProps } from '../../components/layout/useListProps';
 import { formatRelativeDay, formatWeekdayDate } from '../../model/dateFormat';
 import type { Status } from '../../model/finding';
@@ -83,7 +83,7 @@ export function TodayScreen(): ReactElement {
   );
 
   return (
-    <SkyPage>
+    <HeroScreen>
       <SectionList
         {...listProps}
         sections={sections}
@@ -92,7 +92,7 @@ export function TodayScreen(): ReactElement {
           <View
             className={`mx-gutter mt-3 border border-edge bg-card ${isExpanded ? 'rounded-t-card' : 'rounded-card'}`}
           >
-            <FoldingHeader
+            <CollapsibleHeader
               {...header}
               isExpanded={isExpanded}
               onToggle={() => setExpandedByKey({ ...expandedByKey, [key]: !isExpanded })}
@@ -107,6 +107,6 @@ export function TodayScreen(): ReactElement {
         stickySectionHeadersEnabled={false}
         initialNumToRender={8}
       />
-    </SkyPage>
+    </HeroScreen>
   );
 }

@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { FlatList, View } from 'react-native';
 import { RadioChips } from '../../components/Chips';
 import { EmptyState } from '../../components/EmptyState';
-import { SkyPage } from '../../components/layout/SkyHeader';
+import { HeroScreen } from '../../components/layout/HeroHeader';
 import { useListProps } from '../../components/layout/useListProps';
 import { groupBy } from '../../model/collections';
 import type { Trip } from '../../model/trip';
@@ -55,7 +55,7 @@ export function TripsScreen(): ReactElement {
   }
 
   return (
-    <SkyPage>
+    <HeroScreen>
       <FlatList
         {...listProps}
         data={group === 'past' ? pastTrips : upcomingTrips}
@@ -86,6 +86,6 @@ export function TripsScreen(): ReactElement {
         }
       />
       {menuTrip && <TripMenu trip={menuTrip} onClose={() => setMenuTrip(undefined)} />}
-    </SkyPage>
+    </HeroScreen>
   );
 }

@@ -199,8 +199,8 @@ describe('caching', () => {
 
   test('a tick reuses the plan', () => {
     const plan = planDocuments(trip, buildContext({ savedTrips: [trip] }));
-    const tickedTrip = setTaskDone(trip, listDocumentTasks(trip, context)[0], true);
-    expect(planDocuments(tickedTrip, buildContext({ savedTrips: [tickedTrip] }))).toBe(plan);
+    const checkedTrip = setTaskDone(trip, listDocumentTasks(trip, context)[0], true);
+    expect(planDocuments(checkedTrip, buildContext({ savedTrips: [checkedTrip] }))).toBe(plan);
   });
 
   test('a change to another saved trip does not', () => {

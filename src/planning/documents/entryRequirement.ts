@@ -1,6 +1,7 @@
 import type { IsoDate } from '../../model/dates';
 import type { Citation } from '../../model/finding';
 import { isPermitValidOn, type Permit } from '../../model/passport';
+import { citeAdvicePage } from '../../reference/advicePage';
 import { findOwnAdvice, listEntryAdvice } from '../../reference/entry/entryAdvice';
 import { listMatchingRules, type EntryRule } from '../../reference/entry/entryRules';
 import {
@@ -12,7 +13,6 @@ import {
 import { findOfficialPage, listPortals } from '../../reference/entry/portals';
 import { findVisaPolicyCountry, getPassportCountry } from '../../reference/entry/territories';
 import { decodeCell, findMatrixTerms, VISA_MATRIX_DATE } from '../../reference/entry/visaMatrix';
-import { citeAdvicePage } from '../../reference/advicePage';
 import { getCountryNameInSentence } from '../../reference/places/countries';
 import { getEntryCountry } from '../../reference/places/entryAreas';
 

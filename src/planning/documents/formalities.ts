@@ -10,9 +10,9 @@ import {
 import { findEntryNotice } from '../../reference/entry/entryNotices';
 import { getCountryNameInSentence } from '../../reference/places/countries';
 import { getEntryArea } from '../../reference/places/entryAreas';
-import { createRuleFinding } from '../ruleFinding';
 import { getOriginCountry } from '../route/stays';
 import { MAX_JOURNEY_DAYS } from '../route/tripDates';
+import { createRuleFinding } from '../ruleFinding';
 import { findMilestoneForDate } from '../timeline/milestones';
 import { isVisitor, type Crossing } from './crossing';
 import { hasRightOfEntry } from './entryRequirement';

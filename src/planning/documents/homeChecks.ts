@@ -7,8 +7,8 @@ import type { Trip } from '../../model/trip';
 import { getPassportName } from '../../reference/entry/nationalities';
 import { getCountryNameInSentence } from '../../reference/places/countries';
 import { getEntryArea, getEntryCountry } from '../../reference/places/entryAreas';
-import { createRuleFinding } from '../ruleFinding';
 import { getOriginCountry } from '../route/stays';
+import { createRuleFinding } from '../ruleFinding';
 import { listBorders } from './borders';
 import { listNationalities } from './crossing';
 import {

@@ -3,6 +3,7 @@ import { formatDate } from '../../model/dateFormat';
 import { addDays, addMonths, type IsoDate } from '../../model/dates';
 import type { Citation } from '../../model/finding';
 import { compareStrings, formatCount, formatList, joinSentences } from '../../model/text';
+import { citeAdvicePage } from '../../reference/advicePage';
 import {
   getAudience,
   listEntryAdvice,
@@ -11,7 +12,6 @@ import {
 } from '../../reference/entry/entryAdvice';
 import { findEntryNotice } from '../../reference/entry/entryNotices';
 import { getNationalityName } from '../../reference/entry/nationalities';
-import { citeAdvicePage } from '../../reference/advicePage';
 import type { Border } from './borders';
 
 export const MAX_PASSPORT_AGE_YEARS = 10;

@@ -1,12 +1,12 @@
 import type { Finding } from '../../model/finding';
 import { capitalizeFirst, formatList } from '../../model/text';
+import { citeAdvicePage } from '../../reference/advicePage';
 import {
   listEntryAdvice,
   PROOFS,
   type EntryAdvice,
   type Proof,
 } from '../../reference/entry/entryAdvice';
-import { citeAdvicePage } from '../../reference/advicePage';
 import { createRuleFinding } from '../ruleFinding';
 import { isVisitor, type Crossing } from './crossing';
 import { createDocumentTask } from './findingParts';

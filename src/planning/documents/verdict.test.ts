@@ -25,7 +25,7 @@ function buildOpenJaw(homeboundAirport: string) {
   return { legs };
 }
 
-function tickNextTask(trip: Trip) {
+function completeNextTask(trip: Trip) {
   return setTaskDone(trip, getVerdict(trip, context).nextTask, true);
 }
 
@@ -72,14 +72,14 @@ test.each([
 });
 
 test('ticking an application settles it', () => {
-  expect(getVerdict(tickNextTask(buildTrip({ destAirport: 'JFK' })), context)).toMatchObject({
+  expect(getVerdict(completeNextTask(buildTrip({ destAirport: 'JFK' })), context)).toMatchObject({
     sentence: 'Your passport passes our checks, and you have applied for your ESTA.',
     badge: { status: 'pass' },
   });
 });
 
 test('ticking an airside transit item settles it', () => {
-  expect(getVerdict(tickNextTask(VIA_TORONTO_TRIP), context).badge.status).toBe('pass');
+  expect(getVerdict(completeNextTask(VIA_TORONTO_TRIP), context).badge.status).toBe('pass');
 });
 
 test('an airside transit item marks the tile without a second alert', () => {
@@ -90,12 +90,12 @@ test('an airside transit item marks the tile without a second alert', () => {
 });
 
 test('ticking a renewal does not clear a fail', () => {
-  const trip = tickNextTask(buildTrip({ destAirport: 'BKK', passports: SHORT_PASSPORTS }));
+  const trip = completeNextTask(buildTrip({ destAirport: 'BKK', passports: SHORT_PASSPORTS }));
   expect(getVerdict(trip, context).badge.status).toBe('fail');
 });
 
 test('a Verify item reopens when the dates change', () => {
-  const trip = tickNextTask(buildTrip({ destAirport: 'PEK' }));
+  const trip = completeNextTask(buildTrip({ destAirport: 'PEK' }));
   expect(getVerdict(trip, context).badge.status).toBe('pass');
   expect(getVerdict({ ...trip, returnDate: '2027-06-25' }, context).badge.label).toBe(
     '1 to verify',

@@ -1,8 +1,9 @@
+import { isCitationOutdated } from '../../model/citationAge';
 import { groupBy } from '../../model/collections';
 import type { IsoDate } from '../../model/dates';
 import type { Citation } from '../../model/finding';
-import { isCitationOutdated } from '../../model/citationAge';
 import { capitalizeFirst, formatList } from '../../model/text';
+import { citeAdvicePage } from '../../reference/advicePage';
 import {
   EMERGENCY_SERVICES,
   findEmergencyNumbers,
@@ -10,7 +11,6 @@ import {
   type EmergencyLine,
   type EmergencyService,
 } from '../../reference/emergency/emergencyNumbers';
-import { citeAdvicePage } from '../../reference/advicePage';
 
 export interface EmergencyCall {
   /** "Ambulance and fire" */

@@ -89,7 +89,7 @@ function buildTripWithSecrets(): Trip {
 }
 
 /** Ticked tasks and items are stored whole, with the text that they had at the time. */
-function tickEverything(trip: Trip): Trip {
+function checkEverything(trip: Trip): Trip {
   const items = buildPackingList(trip, CONTEXT).map((entry) => ({ ...entry, packed: true }));
   return buildTimeline(trip, CONTEXT).reduce<Trip>(
     (current, task) => setTaskDone(current, task, true),
@@ -112,7 +112,7 @@ function listExportedSecrets(trip: Trip, includedDetails: PrivateDetail[]) {
 describe('private details', () => {
   test.each([
     ['nothing', buildTripWithSecrets()],
-    ['everything', tickEverything(buildTripWithSecrets())],
+    ['everything', checkEverything(buildTripWithSecrets())],
   ])('with %s ticked, each appears exactly when its switch is on', (_state, trip) => {
     fc.assert(
       fc.property(fc.subarray(PRIVATE_DETAILS), (includedDetails) => {
@@ -124,7 +124,7 @@ describe('private details', () => {
   });
 
   test('redaction reopens no task', () => {
-    const { tasks } = redactPlan(tickEverything(buildTripWithSecrets()), CONTEXT, []);
+    const { tasks } = redactPlan(checkEverything(buildTripWithSecrets()), CONTEXT, []);
     expect(tasks.filter(({ done }) => !done)).toEqual([]);
   });
 

@@ -1,3 +1,4 @@
+import { formatDayMonth, formatDuration } from '../../model/dateFormat';
 import {
   addDays,
   countMinutesBetween,
@@ -9,7 +10,6 @@ import {
   type IsoDate,
   type LocalDateTime,
 } from '../../model/dates';
-import { formatDayMonth, formatDuration } from '../../model/dateFormat';
 import { getDistanceKm } from '../../model/geo';
 import type { Leg } from '../../model/leg';
 import { findAirport, type Airport } from '../../reference/places/airports';

@@ -136,6 +136,6 @@ export const listCoverageItems = memoizePlan((trip, context): CoverageItem[] => 
   return items.filter((item) => item !== false);
 });
 
-export function countTickedItems({ insurance }: Trip, items: readonly CoverageItem[]): number {
+export function countCheckedItems({ insurance }: Trip, items: readonly CoverageItem[]): number {
   return items.filter(({ id }) => insurance.coverage.includes(id)).length;
 }

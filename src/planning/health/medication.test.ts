@@ -213,13 +213,13 @@ describe('medication tasks', () => {
   });
 
   it('reopen the supply when the trip gets longer', () => {
-    const tickedTrip = setTaskDone(trip, tasks.at(-1)!, true);
-    const longerTrip = { ...tickedTrip, returnDate: '2027-06-25' };
+    const checkedTrip = setTaskDone(trip, tasks.at(-1)!, true);
+    const longerTrip = { ...checkedTrip, returnDate: '2027-06-25' };
     expect(getTaskState(longerTrip, listHealthTasks(longerTrip, context).at(-1)!).done).toBe(false);
   });
 
   it('leave a ban on the overview after being ticked', () => {
-    const tickedTrip = tasks.reduce((current, task) => setTaskDone(current, task, true), trip);
-    expect(summarizeHealth(tickedTrip, context).status).toBe('fail');
+    const checkedTrip = tasks.reduce((current, task) => setTaskDone(current, task, true), trip);
+    expect(summarizeHealth(checkedTrip, context).status).toBe('fail');
   });
 });

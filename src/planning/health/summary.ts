@@ -5,13 +5,13 @@ import type { Trip } from '../../model/trip';
 import type { PlanContext } from '../context';
 import { isDomesticTrip } from '../route/stays';
 import { getTaskState } from '../timeline/taskState';
-import { countTickedItems, hasPolicy, listCoverageItems, listInsuranceFindings } from './coverage';
+import { countCheckedItems, hasPolicy, listCoverageItems, listInsuranceFindings } from './coverage';
 import { describeNextStep, listMedicationFindings } from './findings';
 import { CERTIFICATE_LEAD_TIME, listYellowFeverFindings } from './yellowFever';
 
 type SummaryStatus = Pick<SectionSummary, 'status' | 'badge' | 'alert'>;
 
-function getSummaryStatus(trip: Trip, context: PlanContext, untickedCount: number): SummaryStatus {
+function getSummaryStatus(trip: Trip, context: PlanContext, uncheckedCount: number): SummaryStatus {
   const openFindings = [
     ...listMedicationFindings(trip, context).map((finding) => ({
       ...finding,
@@ -33,22 +33,22 @@ function getSummaryStatus(trip: Trip, context: PlanContext, untickedCount: numbe
       ? { status: 'neutral', badge: 'Optional' }
       : { status: 'info', badge: 'Add policy' };
   }
-  return untickedCount > 0
-    ? { status: 'info', badge: `${untickedCount} to check` }
+  return uncheckedCount > 0
+    ? { status: 'info', badge: `${uncheckedCount} to check` }
     : { status: 'pass', badge: 'Cover checked' };
 }
 
 /** A ban stays on the tile until the medicine is removed: ticking a task does not lift it. */
 export function summarizeHealth(trip: Trip, context: PlanContext): SectionSummary {
   const items = listCoverageItems(trip, context);
-  const tickedCount = countTickedItems(trip, items);
+  const checkedCount = countCheckedItems(trip, items);
   const captions = [
     trip.insurance.insurer,
     trip.medications.length > 0 && formatCount(trip.medications.length, 'medicine'),
   ];
   return {
-    figure: hasPolicy(trip) ? `${tickedCount}/${items.length}` : 'No policy',
+    figure: hasPolicy(trip) ? `${checkedCount}/${items.length}` : 'No policy',
     caption: joinDetails(captions) || 'Cover, medicines and vaccines',
-    ...getSummaryStatus(trip, context, items.length - tickedCount),
+    ...getSummaryStatus(trip, context, items.length - checkedCount),
   };
 }

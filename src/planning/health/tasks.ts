@@ -7,7 +7,7 @@ import { formatCountryList } from '../../reference/places/countries';
 import { memoizePlan, type PlanContext } from '../context';
 import { isDomesticTrip, listStayCountries } from '../route/stays';
 import { formatTripDates } from '../route/tripDates';
-import { countTickedItems, hasPolicy, listCoverageItems, listInsuranceFindings } from './coverage';
+import { countCheckedItems, hasPolicy, listCoverageItems, listInsuranceFindings } from './coverage';
 import { isResident, listMedicationFindings } from './findings';
 import { getMedicationQuantity } from './medicationQuantity';
 import { findYellowFeverTask } from './yellowFever';
@@ -42,7 +42,7 @@ function findInsuranceTask(trip: Trip, context: PlanContext): TaskDraft | undefi
     };
   }
   const items = listCoverageItems(trip, context);
-  if (countTickedItems(trip, items) === items.length) return undefined;
+  if (countCheckedItems(trip, items) === items.length) return undefined;
   return {
     id: 'health:coverage',
     milestone: 'd30',

@@ -1,6 +1,6 @@
 import Big from 'big.js';
-import { formatCount, formatList } from '../../model/text';
 import type { Profile } from '../../model/profile';
+import { formatCount, formatList } from '../../model/text';
 import type { Trip } from '../../model/trip';
 import { formatMoney } from '../../reference/money/currencies';
 import { countTripDays } from '../route/tripDates';

@@ -4,7 +4,7 @@ import {
   getEntry,
   listEntries,
   listItemNames,
-  tickItem,
+  checkItem,
 } from '../../../test/support/packing';
 import { addDays } from '../../model/dates';
 import { tripSchema, type Trip } from '../../model/trip';
@@ -47,7 +47,7 @@ test('moving the dates to any season keeps every tick and custom item', () => {
 });
 
 test('a ticked item reopens, and says why, when its quantity rises', () => {
-  expect(getEntry(extendToFourDays(tickItem(weekend, 'Underwear')), 'Underwear')).toMatchObject({
+  expect(getEntry(extendToFourDays(checkItem(weekend, 'Underwear')), 'Underwear')).toMatchObject({
     qty: 4,
     packed: false,
     reopenedReason: 'Reopened because the trip changed: pack 1 more.',
@@ -55,18 +55,18 @@ test('a ticked item reopens, and says why, when its quantity rises', () => {
 });
 
 test('a reopened item can be ticked again', () => {
-  const reopened = extendToFourDays(tickItem(weekend, 'Underwear'));
-  expect(getEntry(tickItem(reopened, 'Underwear'), 'Underwear').packed).toBe(true);
+  const reopened = extendToFourDays(checkItem(weekend, 'Underwear'));
+  expect(getEntry(checkItem(reopened, 'Underwear'), 'Underwear').packed).toBe(true);
 });
 
 test('saving a reopened item does not tick it', () => {
-  const reopened = extendToFourDays(tickItem(weekend, 'Underwear'));
+  const reopened = extendToFourDays(checkItem(weekend, 'Underwear'));
   const saved = updateItem(reopened, getEntry(reopened, 'Underwear'), { qty: 4, unitWeightG: 50 });
   expect(getEntry(saved, 'Underwear').packed).toBe(false);
 });
 
 test('a ticked item stays ticked when its quantity falls', () => {
-  const shortened = { ...tickItem(weekend, 'Underwear'), returnDate: '2027-05-17' };
+  const shortened = { ...checkItem(weekend, 'Underwear'), returnDate: '2027-05-17' };
   expect(getEntry(shortened, 'Underwear')).toMatchObject({ qty: 2, packed: true });
 });
 
@@ -85,14 +85,17 @@ test('a custom item in the hold moves to the cabin when the trip becomes carry-o
 });
 
 test('a packed blade is flagged, not dropped, when the trip becomes carry-on only', () => {
-  const trip = tickItem({ ...weekend, activities: ['camping'] }, 'Penknife');
+  const trip = checkItem({ ...weekend, activities: ['camping'] }, 'Penknife');
   expect(isRefusedInCabin(getEntry({ ...trip, luggagePlan: 'carryOnOnly' }, 'Penknife'))).toBe(
     true,
   );
 });
 
 test('unticking keeps an item that was packed and is no longer suggested', () => {
-  const trip = { ...tickItem({ ...weekend, activities: ['swimming'] }, 'Goggles'), activities: [] };
+  const trip = {
+    ...checkItem({ ...weekend, activities: ['swimming'] }, 'Goggles'),
+    activities: [],
+  };
   expect(listItemNames(setItemsPacked(trip, [getEntry(trip, 'Goggles')], false))).toContain(
     'Goggles',
   );
@@ -104,7 +107,7 @@ test('a removed suggestion stays removed when the trip changes', () => {
 });
 
 test.each(['Razor', 'Kite'])('restoring %s reverses its removal', (name) => {
-  const trip = tickItem(weekend, name);
+  const trip = checkItem(weekend, name);
   const entry = getEntry(trip, name);
   expect(listEntries(restoreItem(removeItem(trip, entry), entry))).toEqual(listEntries(trip));
 });

@@ -5,7 +5,7 @@ import {
   getEntry,
   listEntries,
   listItemNames,
-  tickItem,
+  checkItem,
 } from '../../../test/support/packing';
 import { buildContext } from '../../../test/support/planContext';
 import { ACTIVITIES } from '../../model/activities';
@@ -238,13 +238,13 @@ describe('a tick', () => {
 
   test('does not generate the suggestions again', () => {
     const plan = getPackingPlan(trip, buildContext({ savedTrips: [trip] }));
-    const ticked = { ...tickItem(trip, 'Phone'), updatedAt: 'later' };
+    const ticked = { ...checkItem(trip, 'Phone'), updatedAt: 'later' };
     expect(getPackingPlan(ticked, buildContext({ savedTrips: [ticked] }))).toBe(plan);
   });
 
   test('replaces only its own entry', () => {
     const entriesBefore = listEntries(trip);
-    const replaced = listEntries(tickItem(trip, 'Phone')).filter(
+    const replaced = listEntries(checkItem(trip, 'Phone')).filter(
       (entry) => !entriesBefore.includes(entry),
     );
     expect(replaced.map(({ name }) => name)).toEqual(['Phone']);

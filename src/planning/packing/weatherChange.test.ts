@@ -3,7 +3,7 @@ import {
   buildParisWeekend,
   getEntry,
   RAINY_TUESDAY,
-  tickItem,
+  checkItem,
 } from '../../../test/support/packing';
 import { buildContext } from '../../../test/support/planContext';
 import type { Trip } from '../../model/trip';
@@ -61,7 +61,7 @@ test('the overview tile shows the change', () => {
 });
 
 describe('a packed item that the weather no longer calls for', () => {
-  const trip = applyForecast(dismissWeatherChange(tickItem(rainyTrip, 'Rain jacket')));
+  const trip = applyForecast(dismissWeatherChange(checkItem(rainyTrip, 'Rain jacket')));
 
   test('stays packed', () => {
     expect(getEntry(trip, 'Rain jacket').packed).toBe(true);

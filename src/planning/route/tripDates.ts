@@ -1,5 +1,5 @@
-import { addDays, countDaysInclusive, getDatePart, type IsoDate } from '../../model/dates';
 import { formatDate, formatDateRange } from '../../model/dateFormat';
+import { addDays, countDaysInclusive, getDatePart, type IsoDate } from '../../model/dates';
 import type { Trip } from '../../model/trip';
 import { findHomeboundJourney } from './journeys';
 

@@ -11,7 +11,7 @@ const draft: TaskDraft = {
   inputs: 'British passport',
 };
 const changedDraft = { ...draft, inputs: 'Irish passport' };
-const tickedTrip = setTaskDone(buildTrip(), draft, true);
+const checkedTrip = setTaskDone(buildTrip(), draft, true);
 
 describe('ticks', () => {
   it('reports an untouched task as open', () => {
@@ -19,18 +19,18 @@ describe('ticks', () => {
   });
 
   it('keeps a tick when only the wording changes', () => {
-    expect(getTaskState(tickedTrip, { ...draft, title: 'Reworded' })).toEqual({ done: true });
+    expect(getTaskState(checkedTrip, { ...draft, title: 'Reworded' })).toEqual({ done: true });
   });
 
   it('reopens a task whose inputs changed and says why', () => {
-    expect(getTaskState(tickedTrip, changedDraft)).toEqual({
+    expect(getTaskState(checkedTrip, changedDraft)).toEqual({
       done: false,
       reopenedReason: 'Reopened because the trip changed. You ticked it for: British passport.',
     });
   });
 
   it('closes a reopened task when it is ticked again', () => {
-    expect(getTaskState(setTaskDone(tickedTrip, changedDraft, true), changedDraft)).toEqual({
+    expect(getTaskState(setTaskDone(checkedTrip, changedDraft, true), changedDraft)).toEqual({
       done: true,
     });
   });
@@ -43,7 +43,7 @@ describe('ticks', () => {
   });
 
   it('stops storing a generated task once it is unticked', () => {
-    expect(setTaskDone(tickedTrip, draft, false).tasks).toEqual([]);
+    expect(setTaskDone(checkedTrip, draft, false).tasks).toEqual([]);
   });
 
   it('keeps a user task when it is unticked', () => {
@@ -61,13 +61,13 @@ describe('reminder switches', () => {
   });
 
   it('leaves a reopened task open when its switch changes', () => {
-    expect(getTaskState(setTaskReminder(tickedTrip, changedDraft, true), changedDraft).done).toBe(
+    expect(getTaskState(setTaskReminder(checkedTrip, changedDraft, true), changedDraft).done).toBe(
       false,
     );
   });
 
   it('clears each task’s switch but not its tick when the trip’s switch changes', () => {
-    const trip = setTripReminders(setTaskReminder(tickedTrip, draft, true), false);
-    expect(trip.tasks).toEqual(tickedTrip.tasks);
+    const trip = setTripReminders(setTaskReminder(checkedTrip, draft, true), false);
+    expect(trip.tasks).toEqual(checkedTrip.tasks);
   });
 });

@@ -35,7 +35,7 @@ function listUsedMilestones(trip: Trip) {
   return removeDuplicates(buildTimeline(trip, context).map(({ milestone }) => milestone));
 }
 
-function tickAllTasks(trip: Trip) {
+function completeAllTasks(trip: Trip) {
   return buildTimeline(trip, context).reduce(
     (current, task) => setTaskDone(current, task, true),
     trip,
@@ -137,7 +137,7 @@ describe('editing a trip', () => {
   const movedDates = { departDate: '2027-07-01', returnDate: '2027-07-11' };
 
   it('keeps or visibly reopens every tick when the dates move', () => {
-    const trip = { ...tickAllTasks(buildTrip({ tasks: [buildUserTask()] })), ...movedDates };
+    const trip = { ...completeAllTasks(buildTrip({ tasks: [buildUserTask()] })), ...movedDates };
     const lostTicks = buildTimeline(trip, context).filter(
       ({ done, reopenedReason }) => !done && !reopenedReason,
     );
@@ -166,14 +166,17 @@ describe('editing a trip', () => {
   });
 
   it('still reports a tick whose rule no longer applies', () => {
-    const trip = { ...tickAllTasks(buildTrip()), destAirport: 'EDI', destCountry: 'GB' };
+    const trip = { ...completeAllTasks(buildTrip()), destAirport: 'EDI', destCountry: 'GB' };
     expect(listUnlistedDoneTasks(trip, context).map(({ id }) => id)).toContain('money:bank');
   });
 });
 
 describe('summarizeTimeline', () => {
-  const tickedTrip = tickAllTasks(buildTrip());
-  const trip = { ...tickedTrip, tasks: [...tickedTrip.tasks, buildUserTask({ milestone: 'd7' })] };
+  const checkedTrip = completeAllTasks(buildTrip());
+  const trip = {
+    ...checkedTrip,
+    tasks: [...checkedTrip.tasks, buildUserTask({ milestone: 'd7' })],
+  };
 
   it.each([
     ['2027-06-01', 'Next in 2 days'],
@@ -185,7 +188,7 @@ describe('summarizeTimeline', () => {
   });
 
   it('passes once every task is done', () => {
-    expect(summarizeTimeline(tickedTrip, context).status).toBe('pass');
+    expect(summarizeTimeline(checkedTrip, context).status).toBe('pass');
   });
 });
 

@@ -1,6 +1,6 @@
 import { createLazy } from '../../model/memoize';
-import type { Dataset } from '../dataset';
 import type { AdvicePage } from '../advicePage';
+import type { Dataset } from '../dataset';
 
 export const MAIN_SERVICES = ['ambulance', 'fire', 'police'] as const;
 export const EMERGENCY_SERVICES = ['general', ...MAIN_SERVICES, 'other'] as const;

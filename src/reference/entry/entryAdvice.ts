@@ -1,8 +1,8 @@
 import { groupBy } from '../../model/collections';
 import type { IsoDate } from '../../model/dates';
 import { createLazy } from '../../model/memoize';
-import type { Dataset } from '../dataset';
 import type { AdvicePage, AdvicePublisher } from '../advicePage';
+import type { Dataset } from '../dataset';
 import type { MatrixCell } from './visaMatrix';
 
 /** The nationality that each government's advice is written for. */

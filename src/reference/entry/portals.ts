@@ -1,8 +1,8 @@
 import { groupBy } from '../../model/collections';
 import type { Citation } from '../../model/finding';
 import { createLazy } from '../../model/memoize';
-import type { Dataset } from '../dataset';
 import { citeAdvicePage } from '../advicePage';
+import type { Dataset } from '../dataset';
 import { getCountryNameInSentence } from '../places/countries';
 import { getEntryArea, getEntryCountry } from '../places/entryAreas';
 import { listEntryAdvice } from './entryAdvice';

@@ -1,7 +1,7 @@
 import { groupBy } from '../../model/collections';
 import { createLazy } from '../../model/memoize';
-import type { Dataset } from '../dataset';
 import type { AdvicePage } from '../advicePage';
+import type { Dataset } from '../dataset';
 
 export const HEALTH_TOPICS = [
   'malaria',

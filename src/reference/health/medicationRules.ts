@@ -1,7 +1,7 @@
 import type { Citation } from '../../model/finding';
 import { createLazy } from '../../model/memoize';
-import type { Dataset } from '../dataset';
 import type { AdvicePage } from '../advicePage';
+import type { Dataset } from '../dataset';
 
 /** Strictest first. `permit` may need approval in advance; `conditions` are papers or limits. */
 export const RULE_EFFECTS = ['banned', 'bannedWithoutPermit', 'permit', 'conditions'] as const;

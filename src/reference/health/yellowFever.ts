@@ -1,7 +1,7 @@
 import { groupBy } from '../../model/collections';
 import { createLazy } from '../../model/memoize';
-import type { Dataset } from '../dataset';
 import type { AdvicePage } from '../advicePage';
+import type { Dataset } from '../dataset';
 
 /** Who must show a certificate: arrivals from `risk` countries, or from `named` ones only. */
 export const CERTIFICATE_SCOPES = ['nobody', 'everyone', 'risk', 'named', 'unstated'] as const;

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { CollapsibleCard } from '../../../components/CollapsibleCard';
 import { FindingContent } from '../../../components/FindingCard';
-import { FoldingCard } from '../../../components/FoldingCard';
 import { ListRow } from '../../../components/ListRow';
 import { SECTION_ICONS } from '../../../components/sectionIcons';
 import type { Section } from '../../../model/section';
@@ -30,7 +30,7 @@ export function DeviceResult({
   if (!finding) return null;
   const { title, section } = TOPIC_CARDS[topic];
   return (
-    <FoldingCard
+    <CollapsibleCard
       icon={SECTION_ICONS[section]}
       title={title}
       detail="From this device, not AI"
@@ -43,6 +43,6 @@ export function DeviceResult({
         title="See the full check"
         onPress={() => navigation.navigate(section, { tripId: trip.id })}
       />
-    </FoldingCard>
+    </CollapsibleCard>
   );
 }

@@ -1,7 +1,7 @@
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
+import { CollapsibleCard } from '../../../components/CollapsibleCard';
 import { FindingContent } from '../../../components/FindingCard';
-import { FoldingCard } from '../../../components/FoldingCard';
 import { TaskRow } from '../../../components/TaskRow';
 import type { Trip } from '../../../model/trip';
 import {
@@ -24,7 +24,7 @@ export function FlagsCard({ trip, connection }: FlagsCardProps): ReactElement {
   const { city, flags, findings } = connection;
   const openCount = listConfirmTasks(listOpenFindings(trip, findings)).length;
   return (
-    <FoldingCard
+    <CollapsibleCard
       icon="flag-outline"
       title={openCount > 0 ? `${openCount} to confirm in ${city}` : `Notes on ${city}`}
       detail={flags.map((flag) => FLAG_LABELS[flag]).join(' · ')}
@@ -40,6 +40,6 @@ export function FlagsCard({ trip, connection }: FlagsCardProps): ReactElement {
           )}
         </View>
       ))}
-    </FoldingCard>
+    </CollapsibleCard>
   );
 }

@@ -1,8 +1,8 @@
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { RowCard } from '../../../components/Card';
+import { CollapsibleHeader } from '../../../components/CollapsibleCard';
 import { FindingCard } from '../../../components/FindingCard';
-import { FoldingHeader } from '../../../components/FoldingCard';
 import { ProgressBar } from '../../../components/ProgressBar';
 import { TaskGroup } from '../../../components/TaskGroup';
 import { formatDate, formatDateRange } from '../../../model/dateFormat';
@@ -66,7 +66,7 @@ function describeVisit({ connectionReason, isOpenEnded, arrivalDate, exitDate }:
 }
 
 /** One of several borders: its answer in a row, with the details and tasks folded away. */
-export function FoldingBorder({
+export function CollapsibleBorder({
   trip,
   plan,
   isInitiallyExpanded,
@@ -76,7 +76,7 @@ export function FoldingBorder({
   return (
     <>
       <RowCard>
-        <FoldingHeader
+        <CollapsibleHeader
           title={border.name}
           detail={`${selected.entry.label} · ${describeVisit(border)}`}
           badge={getBorderBadge(trip, plan)}

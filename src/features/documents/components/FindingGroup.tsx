@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { CollapsibleCard } from '../../../components/CollapsibleCard';
 import { FindingContent } from '../../../components/FindingCard';
-import { FoldingCard } from '../../../components/FoldingCard';
 import { STATUS_STYLES } from '../../../components/statusStyles';
 import { getSeverity, type Finding } from '../../../model/finding';
 
@@ -19,7 +19,7 @@ export function FindingGroup({ findings, ...header }: FindingGroupProps): ReactE
   const status = sortedFindings[0]?.status;
   if (!status) return null;
   return (
-    <FoldingCard
+    <CollapsibleCard
       // A change of result resets the fold, so that a new problem is never hidden.
       key={status}
       {...header}
@@ -31,6 +31,6 @@ export function FindingGroup({ findings, ...header }: FindingGroupProps): ReactE
           <FindingContent finding={finding} />
         </View>
       ))}
-    </FoldingCard>
+    </CollapsibleCard>
   );
 }

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { IconButton } from '../../../components/IconButton';
 import type { IconName } from '../../../components/Icon';
+import { IconButton } from '../../../components/IconButton';
 import { ListRow } from '../../../components/ListRow';
 import { dialNumber } from '../../../components/openLink';
 

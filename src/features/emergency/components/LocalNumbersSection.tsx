@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { RowCard } from '../../../components/Card';
-import { FoldingCard } from '../../../components/FoldingCard';
+import { CollapsibleCard } from '../../../components/CollapsibleCard';
 import { Notice } from '../../../components/Notice';
 import { SectionHeading } from '../../../components/SectionHeading';
 import { SourceLine } from '../../../components/SourceLine';
@@ -39,12 +39,12 @@ export function LocalNumbersSection({ numbers }: { numbers: LocalNumbers }): Rea
         />
       )}
       {otherCalls.length > 0 && (
-        <FoldingCard
+        <CollapsibleCard
           title="More local numbers"
           badge={{ status: 'neutral', label: String(otherCalls.length) }}
         >
           {otherCalls.map(renderCallRow)}
-        </FoldingCard>
+        </CollapsibleCard>
       )}
       {citations.map((citation) => (
         <View key={citation.sourceUrl} className="-my-1 px-1">

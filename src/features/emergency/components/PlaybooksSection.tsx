@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { RowCard } from '../../../components/Card';
-import { FoldingCard } from '../../../components/FoldingCard';
+import { CollapsibleCard } from '../../../components/CollapsibleCard';
 import type { IconName } from '../../../components/Icon';
 import { SectionHeading } from '../../../components/SectionHeading';
 import { Text } from '../../../components/Text';
@@ -54,9 +54,9 @@ export function PlaybooksSection({ trip, location }: PlaybooksSectionProps): Rea
     <>
       <SectionHeading title="What to do" hint="General guidance, filled in from your trip." />
       {playbooks.map(({ id, title, steps }) => (
-        <FoldingCard key={id} icon={PLAYBOOK_ICONS[id]} title={title}>
+        <CollapsibleCard key={id} icon={PLAYBOOK_ICONS[id]} title={title}>
           {steps.map(renderStep)}
-        </FoldingCard>
+        </CollapsibleCard>
       ))}
     </>
   );

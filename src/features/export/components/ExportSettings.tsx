@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { CheckboxChips } from '../../../components/Chips';
+import { CollapsibleCard } from '../../../components/CollapsibleCard';
 import { SwitchRow } from '../../../components/fields/SwitchRow';
-import { FoldingCard } from '../../../components/FoldingCard';
 import { Text } from '../../../components/Text';
 import { toggleItem } from '../../../model/collections';
 import { capitalizeFirst } from '../../../model/text';
@@ -37,7 +37,7 @@ export function ExportSettings({ options, onChange }: ExportSettingsProps): Reac
   const { sections, includedDetails } = options;
   return (
     <>
-      <FoldingCard
+      <CollapsibleCard
         title="Private details"
         icon={includedDetails.length > 0 ? 'lock-open-outline' : 'lock-closed-outline'}
         detail={`${capitalizeFirst(formatPrivateDetails(includedDetails)) || 'None'} included`}
@@ -56,8 +56,8 @@ export function ExportSettings({ options, onChange }: ExportSettingsProps): Reac
         <Text variant="caption" className="px-4 py-3">
           These apply to the calendar file too. Passport dates and your Ask chat are never included.
         </Text>
-      </FoldingCard>
-      <FoldingCard
+      </CollapsibleCard>
+      <CollapsibleCard
         title="Sections"
         icon="documents-outline"
         detail={
@@ -74,7 +74,7 @@ export function ExportSettings({ options, onChange }: ExportSettingsProps): Reac
             onChange={(value) => onChange({ sections: value, includedDetails })}
           />
         </View>
-      </FoldingCard>
+      </CollapsibleCard>
     </>
   );
 }

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { FoldingCard } from '../../../components/FoldingCard';
-import { TickRow } from '../../../components/TickRow';
+import { CheckboxRow } from '../../../components/CheckboxRow';
+import { CollapsibleCard } from '../../../components/CollapsibleCard';
 import { toggleItem } from '../../../model/collections';
-import { countTickedItems, hasPolicy, listCoverageItems } from '../../../planning/health/coverage';
+import { countCheckedItems, hasPolicy, listCoverageItems } from '../../../planning/health/coverage';
 import type { TripScreenProps } from '../../../routes';
 import { useUpdateTrip } from '../../../store/hooks';
 import { usePlanContext } from '../../../store/planContext';
@@ -11,7 +11,7 @@ import { usePlanContext } from '../../../store/planContext';
 export function CoverageChecklist({ trip }: TripScreenProps): ReactElement {
   const updateTrip = useUpdateTrip(trip.id);
   const items = listCoverageItems(trip, usePlanContext());
-  const tickedCount = countTickedItems(trip, items);
+  const checkedCount = countCheckedItems(trip, items);
 
   function toggleCoverage(itemId: string): void {
     updateTrip(({ insurance, ...current }) => ({
@@ -21,15 +21,15 @@ export function CoverageChecklist({ trip }: TripScreenProps): ReactElement {
   }
 
   return (
-    <FoldingCard
+    <CollapsibleCard
       key={String(hasPolicy(trip))}
       title="What it should cover"
       detail="For this trip"
-      badge={{ status: 'neutral', label: `${tickedCount}/${items.length}` }}
-      isInitiallyExpanded={hasPolicy(trip) && tickedCount < items.length}
+      badge={{ status: 'neutral', label: `${checkedCount}/${items.length}` }}
+      isInitiallyExpanded={hasPolicy(trip) && checkedCount < items.length}
     >
       {items.map(({ id, title, detail }) => (
-        <TickRow
+        <CheckboxRow
           key={id}
           title={title}
           detail={detail}
@@ -37,6 +37,6 @@ export function CoverageChecklist({ trip }: TripScreenProps): ReactElement {
           onChange={() => toggleCoverage(id)}
         />
       ))}
-    </FoldingCard>
+    </CollapsibleCard>
   );
 }

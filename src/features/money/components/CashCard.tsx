@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { FoldingCard } from '../../../components/FoldingCard';
+import { CollapsibleCard } from '../../../components/CollapsibleCard';
 import { ListRow } from '../../../components/ListRow';
 import { Text } from '../../../components/Text';
 import type { Trip } from '../../../model/trip';
@@ -22,7 +22,7 @@ export function CashCard({ trip }: { trip: Trip }): ReactElement {
   const budgetCurrency = getBudgetCurrency(trip, profile);
   const cashPlan = describeCashPlan(trip, profile);
   return (
-    <FoldingCard
+    <CollapsibleCard
       icon="cash-outline"
       title="Cash plan"
       detail={cashPlan?.total ?? 'Decide how much to carry'}
@@ -53,6 +53,6 @@ export function CashCard({ trip }: { trip: Trip }): ReactElement {
           detail="When a till or cash machine offers to charge you in your own, its rate is usually worse."
         />
       )}
-    </FoldingCard>
+    </CollapsibleCard>
   );
 }

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { CollapsibleCard } from '../../../components/CollapsibleCard';
 import { CurrencyField } from '../../../components/fields/CurrencyField';
-import { FoldingCard } from '../../../components/FoldingCard';
 import { useAppStore } from '../../../store/hooks';
 import type { CurrencyPair } from '../useRateFetch';
 
@@ -16,7 +16,7 @@ export function CurrencyPairCard({
 }: CurrencyPairCardProps): ReactElement {
   const { updateProfile } = useAppStore();
   return (
-    <FoldingCard
+    <CollapsibleCard
       icon="swap-horizontal"
       title={local ? 'Change currencies' : 'Convert another currency'}
       detail={local ? `${local} and ${home}` : 'This trip needs no exchange'}
@@ -35,6 +35,6 @@ export function CurrencyPairCard({
           onChange={(homeCurrency) => updateProfile((profile) => ({ ...profile, homeCurrency }))}
         />
       </View>
-    </FoldingCard>
+    </CollapsibleCard>
   );
 }

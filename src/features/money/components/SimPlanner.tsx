@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { RadioChips, type Choice } from '../../../components/Chips';
 import { ChoiceCards, type CardChoice } from '../../../components/ChoiceCards';
-import { FoldingCard } from '../../../components/FoldingCard';
+import { CollapsibleCard } from '../../../components/CollapsibleCard';
 import type { IconName } from '../../../components/Icon';
 import { Notice } from '../../../components/Notice';
 import { SectionHeading } from '../../../components/SectionHeading';
@@ -90,7 +90,7 @@ export function SimPlanner({ trip }: { trip: Trip }): ReactElement | null {
   return (
     <>
       <SectionHeading title="Mobile data" hint="Your choice adds its steps to the timeline." />
-      <FoldingCard
+      <CollapsibleCard
         icon="options-outline"
         title="Data use and prices"
         detail={`About ${dataGb} GB for ${length}`}
@@ -116,7 +116,7 @@ export function SimPlanner({ trip }: { trip: Trip }): ReactElement | null {
             />
           ))}
         </View>
-      </FoldingCard>
+      </CollapsibleCard>
       <Notice
         status="info"
         icon="bulb-outline"

@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { FoldingCard } from '../../../components/FoldingCard';
+import { CollapsibleCard } from '../../../components/CollapsibleCard';
 import { Text } from '../../../components/Text';
 import { getTippingLabel, listTippingDetails } from '../../../planning/money/customs';
 import { getCountryNameInSentence } from '../../../reference/places/countries';
 
 export function TippingCard({ countryCode }: { countryCode: string }): ReactElement {
   return (
-    <FoldingCard
+    <CollapsibleCard
       icon="restaurant-outline"
       title={`Tipping in ${getCountryNameInSentence(countryCode)}`}
       detail={getTippingLabel(countryCode)}
@@ -18,6 +18,6 @@ export function TippingCard({ countryCode }: { countryCode: string }): ReactElem
         ))}
         <Text variant="caption">General guidance. Customs vary, so check the bill or ask.</Text>
       </View>
-    </FoldingCard>
+    </CollapsibleCard>
   );
 }

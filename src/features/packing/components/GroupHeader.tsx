@@ -1,6 +1,6 @@
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { FoldingHeader } from '../../../components/FoldingCard';
+import { CollapsibleHeader } from '../../../components/CollapsibleCard';
 
 interface GroupHeaderProps {
   groupKey: string;
@@ -21,7 +21,7 @@ export const GroupHeader = memo(function GroupHeader({
     <View
       className={`mt-3 rounded-t-card border border-edge bg-card ${isExpanded ? '' : 'rounded-b-card'}`}
     >
-      <FoldingHeader
+      <CollapsibleHeader
         title={title}
         badge={{ status: 'neutral', label: progress }}
         isExpanded={isExpanded}

@@ -18,7 +18,7 @@ const DRAG_THRESHOLD = 6;
 interface ItemListProps {
   tripId: string;
   load: BagLoad;
-  foldedKeys: string[];
+  collapsedKeys: string[];
   header: ReactElement;
   footer: ReactElement;
   /** Both callbacks must keep their identity, or every tick re-renders every row. */
@@ -42,7 +42,7 @@ function EmptyBag(): ReactElement {
 export function ItemList({
   tripId,
   load,
-  foldedKeys,
+  collapsedKeys,
   header,
   footer,
   onToggleGroup,
@@ -51,14 +51,14 @@ export function ItemList({
   const updateTrip = useUpdateTrip(tripId);
   const units = useUnits();
   const listProps = useListProps({ clearance: SIZES.tabClearance });
-  const rows = useMemo(() => buildRows(load, foldedKeys), [load, foldedKeys]);
+  const rows = useMemo(() => buildRows(load, collapsedKeys), [load, collapsedKeys]);
   // Vertical only, which leaves sideways swipes to the weather chart and the back gesture.
   const panGesture = useMemo(
     () => Gesture.Pan().activeOffsetY([-DRAG_THRESHOLD, DRAG_THRESHOLD]),
     [],
   );
 
-  const handleTick = useCallback(
+  const handlePackedChange = useCallback(
     (entry: PackingEntry, isPacked: boolean) =>
       updateTrip((trip) => setItemsPacked(trip, [entry], isPacked)),
     [updateTrip],
@@ -71,7 +71,7 @@ export function ItemList({
           entry={row.entry}
           isLast={row.isLast}
           units={units}
-          onTick={handleTick}
+          onPackedChange={handlePackedChange}
           onEdit={onEdit}
         />
       ) : (
@@ -83,7 +83,7 @@ export function ItemList({
           onToggle={onToggleGroup}
         />
       ),
-    [units, handleTick, onEdit, onToggleGroup],
+    [units, handlePackedChange, onEdit, onToggleGroup],
   );
 
   function handleReorder({ from, to }: ReorderableListReorderEvent): void {

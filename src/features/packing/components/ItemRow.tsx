@@ -1,7 +1,7 @@
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
+import { CheckboxRow } from '../../../components/CheckboxRow';
 import { IconButton } from '../../../components/IconButton';
-import { TickRow } from '../../../components/TickRow';
 import { joinDetails } from '../../../model/text';
 import { formatItemWeight, type Units } from '../../../model/units';
 import { getEntryWeightG } from '../../../planning/packing/bagWeights';
@@ -16,7 +16,7 @@ interface ItemRowProps {
   entry: PackingEntry;
   isLast: boolean;
   units: Units;
-  onTick: (entry: PackingEntry, isPacked: boolean) => void;
+  onPackedChange: (entry: PackingEntry, isPacked: boolean) => void;
   onEdit: (entry: PackingEntry) => void;
 }
 
@@ -36,18 +36,18 @@ export const ItemRow = memo(function ItemRow({
   entry,
   isLast,
   units,
-  onTick,
+  onPackedChange,
   onEdit,
 }: ItemRowProps): ReactElement {
   const warning = isRefusedInCabin(entry) ? 'Not allowed in the cabin.' : entry.reopenedReason;
   return (
     <View className={`border-x border-b border-edge bg-card ${isLast ? 'rounded-b-card' : ''}`}>
-      <TickRow
+      <CheckboxRow
         title={entry.name}
         detail={describeEntry(entry, units)}
         warning={warning}
         isChecked={entry.packed}
-        onChange={(isPacked) => onTick(entry, isPacked)}
+        onChange={(isPacked) => onPackedChange(entry, isPacked)}
         trailing={
           <View className="flex-row self-center">
             <IconButton

@@ -12,14 +12,14 @@ import { useUpdateTrip } from '../../../store/hooks';
 interface ListOptionsSheetProps {
   tripId: string;
   entries: PackingEntries;
-  onUntickAll: () => void;
+  onUncheckAll: () => void;
   onClose: () => void;
 }
 
 export function ListOptionsSheet({
   tripId,
   entries,
-  onUntickAll,
+  onUncheckAll,
   onClose,
 }: ListOptionsSheetProps): ReactElement {
   const updateTrip = useUpdateTrip(tripId);
@@ -27,9 +27,9 @@ export function ListOptionsSheet({
   const packedText = formatCount(packedEntries.length, 'item');
   const removedText = formatCount(entries.removed.length, 'suggestion');
 
-  function untickAll(): void {
+  function uncheckAllItems(): void {
     updateTrip((trip) => setItemsPacked(trip, packedEntries, false));
-    onUntickAll();
+    onUncheckAll();
     onClose();
     showToast({
       message: `Unticked ${packedText}`,
@@ -53,7 +53,7 @@ export function ListOptionsSheet({
           icon="home-outline"
           title="Untick all for the way home"
           detail={packedEntries.length > 0 ? `${packedText} ticked` : 'Nothing is ticked'}
-          onPress={packedEntries.length > 0 ? untickAll : undefined}
+          onPress={packedEntries.length > 0 ? uncheckAllItems : undefined}
         />
         <ListRow
           icon="arrow-undo-outline"

@@ -1,7 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { FoldingCard } from '../../../components/FoldingCard';
+import { CollapsibleCard } from '../../../components/CollapsibleCard';
 import { IconButton } from '../../../components/IconButton';
 import { Text } from '../../../components/Text';
 import { CreditLink } from '../../../components/TextLink';
@@ -50,7 +50,7 @@ export const WeatherCard = memo(function WeatherCard({
   }
 
   return (
-    <FoldingCard
+    <CollapsibleCard
       isInitiallyExpanded
       icon="partly-sunny-outline"
       title={`Weather in ${weather.city}`}
@@ -89,6 +89,6 @@ export const WeatherCard = memo(function WeatherCard({
           </View>
         )}
       </View>
-    </FoldingCard>
+    </CollapsibleCard>
   );
 });

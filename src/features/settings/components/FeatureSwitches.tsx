@@ -3,7 +3,7 @@ import { RowCard } from '../../../components/Card';
 import { requestConfirmation } from '../../../components/feedback/feedbackStore';
 import { SwitchRow } from '../../../components/fields/SwitchRow';
 import { ListRow } from '../../../components/ListRow';
-import { RemindersSwitchRow } from '../../../flows/reminders/RemindersSwitchRow';
+import { RemindersSetting } from '../../../flows/reminders/RemindersSetting';
 import { useServices } from '../../../services/services';
 import { useAppStore, useSettings } from '../../../store/hooks';
 
@@ -29,7 +29,7 @@ export function FeatureSwitches(): ReactElement {
   if (!remote) {
     return (
       <RowCard>
-        <RemindersSwitchRow />
+        <RemindersSetting />
         <ListRow
           icon="cloud-offline-outline"
           title="Online features are unavailable"
@@ -40,7 +40,7 @@ export function FeatureSwitches(): ReactElement {
   }
   return (
     <RowCard>
-      <RemindersSwitchRow />
+      <RemindersSetting />
       <SwitchRow
         label="Weather for packing"
         hint="Sends the airport’s rough position and your dates, once you open Packing."

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { FoldingCard } from '../../../components/FoldingCard';
+import { CollapsibleCard } from '../../../components/CollapsibleCard';
 import { ListRow } from '../../../components/ListRow';
 import type { Trip } from '../../../model/trip';
 import { listUnlistedDoneTasks } from '../../../planning/timeline/timeline';
@@ -9,7 +9,7 @@ export function UnlistedTasksCard({ trip }: { trip: Trip }): ReactElement | null
   const tasks = listUnlistedDoneTasks(trip, usePlanContext());
   if (tasks.length === 0) return null;
   return (
-    <FoldingCard
+    <CollapsibleCard
       title="Also done"
       detail="Ticked before the trip changed, or on another screen"
       badge={{ status: 'neutral', label: String(tasks.length) }}
@@ -17,6 +17,6 @@ export function UnlistedTasksCard({ trip }: { trip: Trip }): ReactElement | null
       {tasks.map(({ id, title }) => (
         <ListRow key={id} title={title} />
       ))}
-    </FoldingCard>
+    </CollapsibleCard>
   );
 }

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Grid } from '../../../components/Grid';
-import { SkyHeader } from '../../../components/layout/SkyHeader';
+import { HeroHeader } from '../../../components/layout/HeroHeader';
 import { Tile } from '../../../components/Tile';
 import {
   formatMonth,
@@ -31,7 +31,7 @@ export function TodayHeader(): ReactElement {
   const { lateTasks, openThisWeekCount } = buildAgenda(context);
   return (
     <>
-      <SkyHeader
+      <HeroHeader
         eyebrow={`${formatWeekday(today)} ${getDayOfMonth(today)} ${formatMonth(today)}`}
         headline="Today"
         detail={firstTrip ? describeTripProgress(firstTrip, today) : 'No trip coming up'}

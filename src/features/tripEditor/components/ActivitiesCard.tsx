@@ -1,15 +1,15 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { CheckboxChips } from '../../../components/Chips';
+import { CollapsibleCard } from '../../../components/CollapsibleCard';
 import type { FieldBinding } from '../../../components/fields/useForm';
-import { FoldingCard } from '../../../components/FoldingCard';
 import { ACTIVITIES, ACTIVITY_LABELS, type Activity } from '../../../model/activities';
 
 const ACTIVITY_CHOICES = ACTIVITIES.map((value) => ({ value, label: ACTIVITY_LABELS[value] }));
 
 export function ActivitiesCard({ value, onChange }: FieldBinding<Activity[]>): ReactElement {
   return (
-    <FoldingCard
+    <CollapsibleCard
       icon="bicycle-outline"
       title="Activities"
       detail={value.map((activity) => ACTIVITY_LABELS[activity]).join(', ') || 'None chosen'}
@@ -22,6 +22,6 @@ export function ActivitiesCard({ value, onChange }: FieldBinding<Activity[]>): R
           onChange={onChange}
         />
       </View>
-    </FoldingCard>
+    </CollapsibleCard>
   );
 }

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { ChoiceCards, type CardChoice } from '../../../components/ChoiceCards';
+import { CollapsibleCard } from '../../../components/CollapsibleCard';
 import { StepperRow } from '../../../components/fields/StepperRow';
 import type { Form } from '../../../components/fields/useForm';
-import { FoldingCard } from '../../../components/FoldingCard';
 import { formatBagWeight, GRAMS_PER_KG } from '../../../model/units';
 import { useUnits } from '../../../store/hooks';
 import type { TripFormValues } from '../tripFormValues';
@@ -33,7 +33,7 @@ export function LuggageCard({ form }: { form: Form<TripFormValues> }): ReactElem
   const units = useUnits();
   const { luggagePlan } = form.values;
   return (
-    <FoldingCard
+    <CollapsibleCard
       icon="briefcase-outline"
       title="Luggage"
       detail={LUGGAGE_PLANS.find(({ value }) => value === luggagePlan)?.label}
@@ -51,6 +51,6 @@ export function LuggageCard({ form }: { form: Form<TripFormValues> }): ReactElem
           {...form.bind('allowanceKg')}
         />
       )}
-    </FoldingCard>
+    </CollapsibleCard>
   );
 }

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import type { Choice } from '../../../components/Chips';
+import { CollapsibleCard } from '../../../components/CollapsibleCard';
 import { SelectField } from '../../../components/fields/SelectField';
 import { StepperRow } from '../../../components/fields/StepperRow';
 import { SwitchRow } from '../../../components/fields/SwitchRow';
 import type { FieldBinding } from '../../../components/fields/useForm';
-import { FoldingCard } from '../../../components/FoldingCard';
 import { formatDuration } from '../../../model/dateFormat';
 import type { Preferences } from '../../../model/preferences';
 
@@ -31,7 +31,7 @@ export function PreferencesCard({ value, onChange }: FieldBinding<Preferences>):
     };
   }
   return (
-    <FoldingCard
+    <CollapsibleCard
       icon="options-outline"
       title="Flying preferences"
       detail="Layovers, seat and who comes along"
@@ -57,6 +57,6 @@ export function PreferencesCard({ value, onChange }: FieldBinding<Preferences>):
       <SwitchRow label="Travelling with children" {...bindPreference('hasChildren')} />
       <SwitchRow label="Travelling with other adults" {...bindPreference('hasCompanions')} />
       <SwitchRow label="Assistance at the airport" {...bindPreference('needsAssistance')} />
-    </FoldingCard>
+    </CollapsibleCard>
   );
 }

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { SkyHeader } from '../../../components/layout/SkyHeader';
+import { HeroHeader } from '../../../components/layout/HeroHeader';
 import { listTripFigures } from '../../../components/tripFigures';
 import type { Trip } from '../../../model/trip';
 import { formatTripDates, getTripPhase } from '../../../planning/route/tripDates';
@@ -10,14 +10,14 @@ export function TripsHeader({ nextTrip }: { nextTrip: Trip | undefined }): React
   const context = usePlanContext();
   if (!nextTrip)
     return (
-      <SkyHeader
+      <HeroHeader
         eyebrow="Runup"
         headline="Where to next?"
         detail="Get ready to fly, one step at a time."
       />
     );
   return (
-    <SkyHeader
+    <HeroHeader
       eyebrow={
         getTripPhase(nextTrip, context.today) === 'underway' ? 'Travelling now' : 'Next trip'
       }

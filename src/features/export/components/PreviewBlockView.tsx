@@ -8,11 +8,11 @@ import type { DocumentRow, PlanDocument } from '../../../planning/export/documen
 import type { PreviewBlock } from '../previewBlocks';
 
 /** Consecutive blocks join into one sheet of paper. */
-const PAPER_CLASSES = 'border-x border-track bg-card px-4';
+const PAGE_CLASSES = 'border-x border-track bg-card px-4';
 
 function Cover({ document }: { document: PlanDocument }): ReactElement {
   return (
-    <View className={`border-t pt-4 ${PAPER_CLASSES}`}>
+    <View className={`border-t pt-4 ${PAGE_CLASSES}`}>
       <View className="gap-0.5 rounded-notice bg-header p-4">
         <Text variant="caption" tone="on-header">
           {document.overline}
@@ -31,7 +31,7 @@ function Cover({ document }: { document: PlanDocument }): ReactElement {
 function Row({ row }: { row: DocumentRow }): ReactElement {
   const { label, title, details = [], status, isChecked, citations = [] } = row;
   return (
-    <View className={PAPER_CLASSES}>
+    <View className={PAGE_CLASSES}>
       <View className="flex-row gap-2 border-b border-edge py-2">
         {isChecked !== undefined && (
           <View accessible role="img" aria-label={isChecked ? 'Ticked' : 'Not ticked'}>
@@ -66,7 +66,7 @@ function Row({ row }: { row: DocumentRow }): ReactElement {
   );
 }
 
-export const PaperBlock = memo(function PaperBlock({
+export const PreviewBlockView = memo(function PreviewBlockView({
   block,
 }: {
   block: PreviewBlock;
@@ -78,7 +78,7 @@ export const PaperBlock = memo(function PaperBlock({
       return <Row row={block.row} />;
     case 'sectionTitle':
       return (
-        <View className={`mt-3 gap-1 border-t pt-4 ${PAPER_CLASSES}`}>
+        <View className={`mt-3 gap-1 border-t pt-4 ${PAGE_CLASSES}`}>
           <Text variant="heading" tone="navy" role="heading" aria-level={3}>
             {block.text}
           </Text>
@@ -87,15 +87,15 @@ export const PaperBlock = memo(function PaperBlock({
       );
     case 'heading':
       return (
-        <View className={`pt-4 ${PAPER_CLASSES}`}>
+        <View className={`pt-4 ${PAGE_CLASSES}`}>
           <Text variant="label" tone="primary" role="heading" aria-level={4}>
             {block.text}
           </Text>
         </View>
       );
-    case 'sheetEnd':
+    case 'pageEnd':
       return (
-        <View className={`border-b py-3 ${PAPER_CLASSES}`}>
+        <View className={`border-b py-3 ${PAGE_CLASSES}`}>
           {block.text ? <Text variant="caption">{block.text}</Text> : null}
         </View>
       );

@@ -6,7 +6,7 @@ import { ReminderSwitch } from './ReminderSwitch';
 import { useReminderAccess } from './useReminderAccess';
 
 /** The main switch. Turning it off cancels every reminder and keeps each trip's choices. */
-export function RemindersSwitchRow(): ReactElement {
+export function RemindersSetting(): ReactElement {
   const { remindersEnabled } = useSettings();
   const { updateSettings } = useAppStore();
   const access = useReminderAccess(remindersEnabled);

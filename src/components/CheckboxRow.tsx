@@ -5,7 +5,7 @@ import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-export interface TickRowProps extends PropsWithChildren {
+export interface CheckboxRowProps extends PropsWithChildren {
   title: string;
   detail?: string;
   warning?: string;
@@ -18,7 +18,7 @@ export interface TickRowProps extends PropsWithChildren {
 }
 
 /** `children` appear under the detail and must not be interactive. */
-export function TickRow({
+export function CheckboxRow({
   title,
   detail,
   warning,
@@ -27,7 +27,7 @@ export function TickRow({
   onChange,
   trailing,
   children,
-}: TickRowProps): ReactElement {
+}: CheckboxRowProps): ReactElement {
   return (
     <View className="flex-row items-start">
       <Touchable

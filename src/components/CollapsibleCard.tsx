@@ -15,20 +15,20 @@ interface HeaderContent {
   badge?: { status: Status; label: string };
 }
 
-interface FoldingHeaderProps extends HeaderContent {
+interface CollapsibleHeaderProps extends HeaderContent {
   isExpanded: boolean;
   onToggle: () => void;
 }
 
 /** Exported for virtualized lists, which keep the expanded state themselves. */
-export function FoldingHeader({
+export function CollapsibleHeader({
   title,
   detail,
   icon,
   badge,
   isExpanded,
   onToggle,
-}: FoldingHeaderProps): ReactElement {
+}: CollapsibleHeaderProps): ReactElement {
   return (
     <Touchable
       label={badge ? `${title}, ${badge.label}` : title}
@@ -52,20 +52,20 @@ export function FoldingHeader({
   );
 }
 
-interface FoldingCardProps extends HeaderContent, PropsWithChildren {
+interface CollapsibleCardProps extends HeaderContent, PropsWithChildren {
   isInitiallyExpanded?: boolean;
 }
 
 /** Each child is a full-width row, so free-form content needs its own padding. */
-export function FoldingCard({
+export function CollapsibleCard({
   isInitiallyExpanded = false,
   children,
   ...header
-}: FoldingCardProps): ReactElement {
+}: CollapsibleCardProps): ReactElement {
   const [isExpanded, setIsExpanded] = useState(isInitiallyExpanded);
   return (
     <RowCard>
-      <FoldingHeader
+      <CollapsibleHeader
         {...header}
         isExpanded={isExpanded}
         onToggle={() => setIsExpanded(!isExpanded)}

@@ -61,14 +61,14 @@ function getInitialValues(trip: Trip, task: Task | undefined, today: IsoDate): T
   return { title: '', reason: '', timing: nextMilestone ?? 'date', dueDate: today };
 }
 
-interface TaskFormProps {
+interface TaskSheetProps {
   trip: Trip;
   /** The form adds a task when the trip has none with this id. */
   taskId: string;
   onClose: () => void;
 }
 
-export function TaskForm({ trip, taskId, onClose }: TaskFormProps): ReactElement {
+export function TaskSheet({ trip, taskId, onClose }: TaskSheetProps): ReactElement {
   const updateTrip = useUpdateTrip(trip.id);
   const storedTask = findStoredTask(trip, taskId);
   const form = useForm({

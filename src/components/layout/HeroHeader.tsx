@@ -13,7 +13,7 @@ export interface HeaderFigure {
   value: string;
 }
 
-interface SkyHeaderProps {
+interface HeroHeaderProps {
   eyebrow: string;
   headline: string;
   detail?: string;
@@ -22,15 +22,15 @@ interface SkyHeaderProps {
   isUnderToolbar?: boolean;
 }
 
-/** The first item of a `SkyPage`'s scrolling content. The page overlaps it with round corners. */
-export function SkyHeader({
+/** The first item of a `HeroScreen`'s scrolling content. The page overlaps it with round corners. */
+export function HeroHeader({
   eyebrow,
   headline,
   detail,
   figures,
   countryCode = '',
   isUnderToolbar,
-}: SkyHeaderProps): ReactElement {
+}: HeroHeaderProps): ReactElement {
   const palette = usePalette();
   return (
     <View className="bg-header">
@@ -76,7 +76,7 @@ function FocusedLightStatusBar(): ReactElement | null {
 }
 
 /** Keeps the header's colour behind the status bar while the content scrolls. */
-export function SkyPage({ children }: PropsWithChildren): ReactElement {
+export function HeroScreen({ children }: PropsWithChildren): ReactElement {
   const insets = useSafeAreaInsets();
   return (
     <View className="flex-1 bg-page">
