@@ -20,7 +20,7 @@ export interface AppState {
   saveFailure: SaveFailure | undefined;
 }
 
-export const EMPTY_TABLES: RecordTables = { trip: {}, chat: {}, settings: {}, profile: {} };
+const EMPTY_TABLES: RecordTables = { trip: {}, chat: {}, settings: {}, profile: {} };
 
 export const INITIAL_STATE: AppState = {
   loadStatus: 'loading',
