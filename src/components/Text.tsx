@@ -32,7 +32,7 @@ const VARIANTS = {
   headline: { classes: 'font-semibold text-headline', tone: 'title' },
   code: { classes: 'font-bold text-code', tone: 'navy' },
 } satisfies Record<string, { classes: string; tone: TextTone }>;
-export type TextVariant = keyof typeof VARIANTS;
+type TextVariant = keyof typeof VARIANTS;
 
 const DISPLAY_VARIANTS: TextVariant[] = ['numeral', 'headline', 'code'];
 const MAX_DISPLAY_SCALE = 1.4;

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Modal, Platform, ScrollView, View } from 'react-native';
+import { Platform, ScrollView, View } from 'react-native';
 import { SHADOWS } from '../../theme/tokens';
 import { Button } from '../Button';
 import { IconDisc } from '../IconDisc';

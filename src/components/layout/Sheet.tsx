@@ -1,5 +1,5 @@
 import type { Context, ReactElement } from 'react';
-import { KeyboardAvoidingView, Modal, Pressable, View, VirtualizedList } from 'react-native';
+import { KeyboardAvoidingView, Pressable, View, VirtualizedList } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SHADOWS, SIZES } from '../../theme/tokens';
 import { FeedbackHost } from '../feedback/FeedbackHost';

@@ -1,4 +1,3 @@
-import { removeById, upsertById } from '../../model/collections';
 import type { Permit } from '../../model/passport';
 import { compareStrings } from '../../model/text';
 import type { Trip } from '../../model/trip';
@@ -32,14 +31,3 @@ function setPermits(trip: Trip, permits: Permit[]): Trip {
 }
 
 /** Replaces any other permit of the same kind and country, which also bounds the list. */
-export function savePermit(trip: Trip, permit: Permit): Trip {
-  const keptPermits = trip.documents.permits.filter(
-    ({ id, kind, countryCode }) =>
-      id === permit.id || kind !== permit.kind || countryCode !== permit.countryCode,
-  );
-  return setPermits(trip, upsertById(keptPermits, permit));
-}
-
-export function removePermit(trip: Trip, permitId: string): Trip {
-  return setPermits(trip, removeById(trip.documents.permits, permitId));
-}

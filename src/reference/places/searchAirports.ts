@@ -18,7 +18,7 @@ interface IndexEntry {
 }
 
 /** Normalizes the table in one call, because each `normalize` call crosses into native code. */
-export const getAirportSearchIndex = createLazy((): IndexEntry[] => {
+const getAirportSearchIndex = createLazy((): IndexEntry[] => {
   const records = listAirportRecords();
   const table = records.map(
     ([iata, name, city, countryCode, , , , , cityCodes, keywords]) =>

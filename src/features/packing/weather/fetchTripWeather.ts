@@ -6,7 +6,7 @@ import { listDates } from '../../../planning/weather/typicalWeather';
 import { RemoteError, type WeatherReply, type WeatherSource } from '../../../services/remote';
 
 /** The forecast once it is due, and past years for every date that it does not reach. */
-export async function fetchWeather(
+export async function fetchTripWeather(
   source: WeatherSource,
   { airport, dates, isForecastDue }: WeatherRequest,
 ): Promise<Omit<FetchedWeather, 'fetchedAt'>> {

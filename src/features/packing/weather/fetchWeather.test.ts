@@ -1,7 +1,7 @@
 import { buildWeatherDays } from '../../../../test/support/packing';
 import { findAirport } from '../../../reference/places/airports';
 import { RemoteError, type WeatherSource } from '../../../services/remote';
-import { fetchWeather } from './fetchWeather';
+import { fetchTripWeather } from './fetchTripWeather';
 
 const REQUEST = {
   airport: findAirport('CDG')!,
@@ -23,7 +23,7 @@ function buildSource(overrides: Partial<WeatherSource> = {}): WeatherSource {
 }
 
 async function fetchDayKinds(source: WeatherSource, request = REQUEST) {
-  return (await fetchWeather(source, request)).days.map(({ kind }) => kind);
+  return (await fetchTripWeather(source, request)).days.map(({ kind }) => kind);
 }
 
 test('fills the days past the forecast from history', async () => {

@@ -3,7 +3,7 @@ import { saveSnapshot, type FetchedWeather } from '../../../planning/weather/sna
 import type { WeatherRequest } from '../../../planning/weather/tripWeather';
 import type { Services } from '../../../services/services';
 import type { AppStore } from '../../../store/appStore';
-import { fetchWeather } from './fetchWeather';
+import { fetchTripWeather } from './fetchTripWeather';
 
 /** Saves the reply in the trip. The query keeps no copy, so deleting the trip removes its weather. */
 export function createWeatherQuery(
@@ -19,7 +19,7 @@ export function createWeatherQuery(
       remote && request
         ? async () => {
             const weather = {
-              ...(await fetchWeather(remote.weather, request)),
+              ...(await fetchTripWeather(remote.weather, request)),
               fetchedAt: clock.now(),
             };
             store.updateTrip(tripId, (trip) => saveSnapshot(trip, weather));
