@@ -1,4 +1,4 @@
-import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
+import { useState, type PropsWithChildren, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { joinSentences } from '../model/text';
 import { Icon } from './Icon';
@@ -17,6 +17,10 @@ export interface CheckboxRowProps extends PropsWithChildren {
   trailing?: ReactNode;
 }
 
+function runAfterPaint(callback: () => void): void {
+  requestAnimationFrame(() => setTimeout(callback, 0));
+}
+
 /** `children` appear under the detail and must not be interactive. */
 export function CheckboxRow({
   title,
@@ -28,26 +32,41 @@ export function CheckboxRow({
   trailing,
   children,
 }: CheckboxRowProps): ReactElement {
+  const [pendingValue, setPendingValue] = useState<boolean>();
+  const isShownChecked = pendingValue ?? isChecked;
+
+  // The row paints first, because `onChange` saves the trip and re-renders the whole screen.
+  function handlePress(): void {
+    setPendingValue(!isShownChecked);
+    runAfterPaint(() => {
+      onChange(!isShownChecked);
+      setPendingValue(undefined);
+    });
+  }
+
   return (
     <View className="flex-row items-start">
       <Touchable
         role="checkbox"
         label={title}
         accessibilityHint={joinSentences([warning, spokenDetail, detail])}
-        aria-checked={isChecked}
-        onPress={() => onChange(!isChecked)}
+        aria-checked={isShownChecked}
+        onPress={handlePress}
         className={`flex-1 flex-row gap-3 py-3 pl-4 ${trailing ? '' : 'pr-4'}`}
       >
         <View
-          className={`h-6 w-6 items-center justify-center rounded-badge border-2 ${isChecked ? 'border-primary bg-primary' : 'border-field-edge'}`}
+          className={`h-6 w-6 items-center justify-center rounded-badge border-2 ${isShownChecked ? 'border-primary bg-primary' : 'border-field-edge'}`}
         >
-          {isChecked && <Icon name="checkmark" size={18} color="on-primary" />}
+          {/* Always mounted, so that checking the row needs no new layout. */}
+          <View className={isShownChecked ? 'opacity-100' : 'opacity-0'}>
+            <Icon name="checkmark" size={18} color="on-primary" />
+          </View>
         </View>
         <View className="flex-1 gap-1">
           <Text
             variant="row"
-            tone={isChecked ? 'muted' : 'title'}
-            className={isChecked ? 'line-through' : ''}
+            tone={isShownChecked ? 'muted' : 'title'}
+            className={isShownChecked ? 'line-through' : ''}
           >
             {title}
           </Text>

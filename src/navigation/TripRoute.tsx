@@ -1,11 +1,17 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import { createElement, type ReactElement } from 'react';
 import { EmptyState } from '../components/EmptyState';
+import { AfterFirstFrame } from '../components/layout/AfterFirstFrame';
 import { Screen } from '../components/layout/Screen';
-import type { RootStackParamList } from '../routes';
+import { SECTION_TITLES } from '../model/section';
+import { type RootStackParamList, type TripScreenProps } from '../routes';
 import { useIsStoreLoaded } from '../store/hooks';
 import { usePlanContext } from '../store/planContext';
 import { TRIP_SCREEN_GETTERS, type TripRouteName } from './tripScreens';
+
+function TripScreen({ name, trip }: TripScreenProps & { name: TripRouteName }): ReactElement {
+  return createElement(TRIP_SCREEN_GETTERS[name](), { trip });
+}
 
 /** Resolves the route's `tripId` and renders the screen that the route names. */
 export function TripRoute({
@@ -15,7 +21,15 @@ export function TripRoute({
   const trip = usePlanContext().savedTrips.find(({ id }) => id === route.params.tripId);
   const isStoreLoaded = useIsStoreLoaded();
 
-  if (trip) return createElement(TRIP_SCREEN_GETTERS[route.name](), { key: trip.id, trip });
+  if (trip) {
+    const screen = <TripScreen key={trip.id} name={route.name} trip={trip} />;
+    if (route.name === 'Overview') return screen;
+    // The push animation starts with the header, and the screen fills in while it runs.
+    const header = (
+      <Screen title={SECTION_TITLES[route.name]} overline={trip.name} isScrollable={false} />
+    );
+    return <AfterFirstFrame fallback={header}>{screen}</AfterFirstFrame>;
+  }
   if (!isStoreLoaded) return null;
   return (
     <Screen title="Trip not found">

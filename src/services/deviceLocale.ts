@@ -1,4 +1,5 @@
 import { getLocales } from 'expo-localization';
+import { createLazy } from '../model/memoize';
 import type { DecimalSeparator } from '../model/money';
 import type { Units } from '../model/units';
 
@@ -8,7 +9,8 @@ export interface DeviceLocale {
   units: Units;
 }
 
-export function getDeviceLocale(): DeviceLocale {
+/** Read once per launch, because `getLocales` is a slow synchronous native call. */
+export const getDeviceLocale = createLazy((): DeviceLocale => {
   const [{ regionCode, decimalSeparator, measurementSystem }] = getLocales();
   // Browsers report no measurement system, so the region decides there.
   const isImperial = measurementSystem ? measurementSystem === 'us' : regionCode === 'US';
@@ -17,4 +19,4 @@ export function getDeviceLocale(): DeviceLocale {
     decimalSeparator: decimalSeparator === ',' ? ',' : '.',
     units: isImperial ? 'imperial' : 'metric',
   };
-}
+});

@@ -44,10 +44,20 @@ export async function renderApp({ today = TEST_TODAY, services, ...options }: Re
   return { storage, readStoredTrips };
 }
 
+/** Screen bodies mount, and checkboxes save, up to this many timer turns after a press. */
+const DEFERRED_FRAME_COUNT = 2;
+
+async function waitForDeferredFrames() {
+  for (let count = 0; count < DEFERRED_FRAME_COUNT; count += 1) {
+    await act(() => new Promise((resolve) => setTimeout(resolve, 0)));
+  }
+}
+
 /** Presses the last control that has the label, which is the one in the topmost sheet. */
 export async function pressControl(label: string | RegExp) {
   const controls = await screen.findAllByLabelText(label);
   await act(async () => void fireEvent.press(controls.at(-1)));
+  await waitForDeferredFrames();
 }
 
 /** Renders the app with `trip` saved and navigates to one of its sections. */

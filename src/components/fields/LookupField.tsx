@@ -97,7 +97,8 @@ function LookupSheet({
       <FlatList
         {...listProps}
         data={results}
-        keyExtractor={({ code }) => code}
+        // Keyed by position, so that a keystroke updates the rows' text and mounts nothing.
+        keyExtractor={(_result, index) => String(index)}
         renderItem={({ item }) => (
           <LookupRow
             result={item}
@@ -107,7 +108,7 @@ function LookupSheet({
         )}
         ListEmptyComponent={<Text className="py-6 text-center">{noResultsHint}</Text>}
         initialNumToRender={FIRST_SCREEN_ROW_COUNT}
-        windowSize={3}
+        windowSize={2}
       />
     </Sheet>
   );

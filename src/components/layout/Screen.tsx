@@ -7,7 +7,6 @@ import { AddButton } from '../AddButton';
 import type { Action } from '../Button';
 import { IconButton } from '../IconButton';
 import { Text } from '../Text';
-import { AfterFirstFrame } from './AfterFirstFrame';
 import { PageBody, type PageBodyProps } from './PageBody';
 
 interface ScreenProps extends PageBodyProps {
@@ -46,10 +45,8 @@ export function Screen({
           </View>
           {headerAction}
         </View>
-        {/* The push animation starts with the first frame, and the body fills in while it runs. */}
-        <AfterFirstFrame>
-          <PageBody {...bodyProps} clearance={addAction && SIZES.tabClearance} />
-        </AfterFirstFrame>
+
+        <PageBody {...bodyProps} clearance={addAction && SIZES.tabClearance} />
       </KeyboardAvoidingView>
       {addAction && (
         <View className="absolute right-gutter" style={{ bottom: insets.bottom + SIZES.gutter }}>

@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { RadioChips } from '../../components/Chips';
+import { AfterFirstFrame } from '../../components/layout/AfterFirstFrame';
 import { Screen } from '../../components/layout/Screen';
 import { Notice } from '../../components/Notice';
 import { SectionHeading } from '../../components/SectionHeading';
@@ -91,7 +92,9 @@ export function MoneyScreen({ trip: storedTrip }: TripScreenProps): ReactElement
         <Converter key={`${home}/${local}`} trip={trip} pair={pair} rateFetch={rateFetch} />
       )}
       <CurrencyPairCard pair={pair} onChangeLocal={setSelectedCurrency} />
-      <PlanSections trip={trip} />
+      <AfterFirstFrame>
+        <PlanSections trip={trip} />
+      </AfterFirstFrame>
     </Screen>
   );
 }

@@ -5,7 +5,7 @@ import { getCountryName } from './countries';
 import { collectRankedMatches } from './rankedSearch';
 import { findCountryByName } from './searchCountries';
 
-const RESULT_LIMIT = 20;
+const RESULT_LIMIT = 12;
 const IGNORED_WORDS = / (airport|international|intl)\b/g;
 
 interface IndexEntry {

@@ -1,6 +1,7 @@
 import { useCallback, useMemo, type ReactElement } from 'react';
 import { Gesture } from 'react-native-gesture-handler';
 import ReorderableList, { type ReorderableListReorderEvent } from 'react-native-reorderable-list';
+import { AfterFirstFrame } from '../../../components/layout/AfterFirstFrame';
 import { useListProps } from '../../../components/layout/useListProps';
 import { Text } from '../../../components/Text';
 import { CATEGORY_LABELS } from '../../../model/packing';
@@ -101,7 +102,8 @@ export function ItemList({
       panGesture={panGesture}
       ListHeaderComponent={header}
       ListEmptyComponent={EmptyBag}
-      ListFooterComponent={footer}
+      // A list does not virtualize its footer, and this one draws the sockets of every country.
+      ListFooterComponent={<AfterFirstFrame>{footer}</AfterFirstFrame>}
       initialNumToRender={5}
       windowSize={3}
     />
