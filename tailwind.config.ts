@@ -33,15 +33,27 @@ function toPixels(value: number): string {
 }
 
 const config: Config = {
-  content: [path.join(__dirname, 'src/**/!(*.test).{ts,tsx}')],
+  // Only the UI layers: Tailwind would read regular expressions elsewhere as class names.
+  content: ['src/App.tsx', 'src/{navigation,features,flows,components}/**/!(*.test).{ts,tsx}'].map(
+    (pattern) => path.join(__dirname, pattern),
+  ),
   // eslint-disable-next-line @typescript-eslint/no-require-imports -- the preset ships no module types
   presets: [require('nativewind/preset')],
   // No `dark:` variants are used. The default, 'media', makes NativeWind throw in web development.
   darkMode: 'class',
-  // Each weight is its own font family, because Android does not select custom fonts by weight.
-  corePlugins: { fontWeight: false },
-  // Otherwise every element declares about 50 unused CSS variables, which slows style calculation.
-  experimental: { optimizeUniversalDefaults: true },
+  corePlugins: {
+    // Each weight is its own font family, because Android does not select custom fonts by weight.
+    fontWeight: false,
+    // These declare about 50 CSS variables on every element, which slows style calculation.
+    backdropFilter: false,
+    borderSpacing: false,
+    boxShadow: false,
+    filter: false,
+    fontVariantNumeric: false,
+    gradientColorStops: false,
+    ringWidth: false,
+    transform: false,
+  },
   theme: {
     colors: {
       transparent: 'transparent',
