@@ -67,10 +67,10 @@ function formatTerminal(text: string | undefined): string {
   return /^\w{1,2}$/.test(name) ? `Terminal ${name}` : name;
 }
 
-function Stub({ leg }: { leg: Partial<Leg> }): ReactElement {
+function TicketStub({ leg }: { leg: Partial<Leg> }): ReactElement {
   const fields = [
-    { label: 'Leaves', value: formatTerminal(leg.depTerminal) },
-    { label: 'Arrives', value: formatTerminal(leg.arrTerminal) },
+    { label: 'Leaves from', value: formatTerminal(leg.depTerminal) },
+    { label: 'Arrives at', value: formatTerminal(leg.arrTerminal) },
     ...(leg.confirmation ? [{ label: 'Booking', value: leg.confirmation }] : []),
   ];
   return (
@@ -175,7 +175,7 @@ export function Ticket({ leg, onPress, isCompact, children }: TicketProps): Reac
             <View className={NOTCH_CLASSES} />
           </View>
         ) : null}
-        {hasStub && <Stub leg={leg} />}
+        {hasStub && <TicketStub leg={leg} />}
         {children}
       </View>
     </View>

@@ -58,7 +58,7 @@ export function FieldLabel({
   isRaised: boolean;
 }): ReactElement {
   return (
-    <Text aria-hidden variant={isRaised ? 'badge' : 'row'} tone="muted">
+    <Text aria-hidden numberOfLines={1} variant={isRaised ? 'badge' : 'row'} tone="muted">
       {label}
     </Text>
   );

@@ -2,9 +2,10 @@ import { useIsFocused } from '@react-navigation/native';
 import { LinearGradient } from 'expo-linear-gradient';
 import { StatusBar } from 'expo-status-bar';
 import type { PropsWithChildren, ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { usePalette } from '../../theme/ThemeProvider';
+import { SIZES } from '../../theme/tokens';
 import { Silhouette } from '../Silhouette';
 import { Text } from '../Text';
 
@@ -72,7 +73,10 @@ export function HeroHeader({
 }
 
 function FocusedLightStatusBar(): ReactElement | null {
-  return useIsFocused() ? <StatusBar style="light" /> : null;
+  const isFocused = useIsFocused();
+  // On a tablet the status bar's text lies beside the header, over the page colour.
+  const isHeaderFullWidth = useWindowDimensions().width <= SIZES.column;
+  return isFocused && isHeaderFullWidth ? <StatusBar style="light" /> : null;
 }
 
 /** Keeps the header's colour behind the status bar while the content scrolls. */

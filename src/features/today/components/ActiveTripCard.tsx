@@ -69,13 +69,13 @@ export function ActiveTripCard({ trip }: { trip: Trip }): ReactElement {
         <Text variant="eyebrow" numberOfLines={1}>
           {trip.name}
         </Text>
-        <View className="flex-row gap-1">
+        <View className="flex-row flex-wrap justify-around gap-y-3">
           {SHORTCUT_SECTIONS.map((section) => (
             <Touchable
               key={section}
               label={`${SECTION_TITLES[section]}, ${trip.name}`}
               onPress={() => openSection(section)}
-              className="flex-1 items-center gap-1.5"
+              className="min-w-[33%] items-center gap-1.5"
             >
               <View className="h-16 w-16 items-center justify-center rounded-full border border-edge bg-page">
                 <Icon
