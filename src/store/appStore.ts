@@ -8,6 +8,7 @@ import type { Trip } from '../model/trip';
 import type { Clock } from '../services/clock';
 import type { KeyValueStorage } from '../services/keyValueStorage';
 import type { AppState } from './appState';
+import { removeAllDrafts } from './formDrafts';
 import { loadRecords } from './loadRecords';
 import { findExceededLimit } from './recordLimits';
 import { RecordRepository, type RecordEdit } from './recordRepository';
@@ -99,6 +100,8 @@ export function createAppStore({ storage, clock, onEditRefused }: AppStoreOption
     deleteTrip(tripId) {
       editRecord({ kind: 'trip', id: tripId }, () => undefined);
       editRecord({ kind: 'chat', id: tripId }, () => undefined);
+      // A draft does not record its trip, and may hold this one's details.
+      removeAllDrafts(storage).catch(() => undefined);
     },
 
     updateChat(tripId, update) {

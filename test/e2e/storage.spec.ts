@@ -100,3 +100,12 @@ test('full storage is reported while the edit stays on screen', async ({ page })
     page.getByRole('heading', { name: 'A name that needs more room than is left' }),
   ).toBeVisible();
 });
+
+test('unsaved form text survives the page being closed', async ({ page }) => {
+  await openApp(page, { path: '/edit' });
+  await page.getByLabel('Trip name').fill('Half typed');
+
+  await page.reload();
+
+  await expect(page.getByLabel('Trip name')).toHaveValue('Half typed');
+});

@@ -1,6 +1,7 @@
 import { useFormik, type FormikValues } from 'formik';
 import type { Lazy, Schema } from 'yup';
 import { showToast } from '../feedback/feedbackStore';
+import { useFormDraft } from './useFormDraft';
 
 export interface FieldBinding<Value> {
   value: Value;
@@ -39,6 +40,7 @@ export function useForm<Values extends FormikValues>({
     onSubmit: async (values) => onSubmit(values),
   });
   const shouldValidate = !formik.isValid;
+  useFormDraft(formik);
 
   return {
     values: formik.values,
