@@ -26,8 +26,4 @@ export function findPermit(trip: Trip, area: EntryArea): Permit | undefined {
     .at(-1);
 }
 
-function setPermits(trip: Trip, permits: Permit[]): Trip {
-  return { ...trip, documents: { ...trip.documents, permits } };
-}
-
 /** Replaces any other permit of the same kind and country, which also bounds the list. */
