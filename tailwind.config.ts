@@ -57,6 +57,8 @@ const config: Config = {
   theme: {
     colors: {
       transparent: 'transparent',
+      // Tailwind's reset gives empty inputs this colour, and its default fails AA contrast.
+      gray: { 400: 'rgb(var(--muted))' },
       ...mapTokens(PALETTES.light, (_hex, name) => `rgb(var(--${name}) / <alpha-value>)`),
     },
     fontFamily: FONT_FAMILIES,

@@ -1,6 +1,7 @@
 import { useState, type ReactElement, type Ref } from 'react';
 import { TextInput, useWindowDimensions, View, type TextInputProps } from 'react-native';
 import { LIMITS } from '../../model/limits';
+import { usePalette } from '../../theme/ThemeProvider';
 import { FONT_SIZES } from '../../theme/tokens';
 import { showToast } from '../feedback/feedbackStore';
 import { FieldFrame, FieldLabel, type FieldProps } from './FieldFrame';
@@ -37,6 +38,7 @@ export function TextField({
 }: TextFieldProps): ReactElement {
   const [isFocused, setIsFocused] = useState(false);
   const { fontScale } = useWindowDimensions();
+  const palette = usePalette();
   const isLabelRaised = isFocused || value !== '';
 
   // TextInput's own `maxLength` would cut pasted text without telling the user.
@@ -66,8 +68,9 @@ export function TextField({
         scrollEnabled={false}
         accessibilityHint={error ?? hint}
         placeholder={isFocused ? placeholder : undefined}
+        placeholderTextColor={palette.muted}
         textAlignVertical="top"
-        className={`grow px-4 pb-2.5 font-medium text-[16px] text-title placeholder:text-muted web:outline-none ${multiline ? 'android:max-h-52 min-h-20 web:min-h-28' : ''}`}
+        className={`grow px-4 pb-2.5 font-medium text-[16px] text-title web:outline-none ${multiline ? 'android:max-h-52 min-h-20 web:min-h-28' : ''}`}
         style={{
           [multiline ? 'marginTop' : 'paddingTop']:
             LABEL_TOP + FONT_SIZES.eyebrow.lineHeight * fontScale + 2,

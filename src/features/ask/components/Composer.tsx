@@ -5,6 +5,7 @@ import { Icon } from '../../../components/Icon';
 import { Touchable } from '../../../components/Touchable';
 import { MAX_QUESTION_LENGTH } from '../../../model/chat';
 import { formatCount } from '../../../model/text';
+import { usePalette } from '../../../theme/ThemeProvider';
 
 interface ComposerProps {
   value: string;
@@ -22,6 +23,7 @@ export function Composer({
   isBusy,
 }: ComposerProps): ReactElement {
   const [isFocused, setIsFocused] = useState(false);
+  const palette = usePalette();
   const excessLength = value.trim().length - MAX_QUESTION_LENGTH;
   const error =
     excessLength > 0 ? `Too long by ${formatCount(excessLength, 'character')}.` : undefined;
@@ -35,12 +37,13 @@ export function Composer({
             multiline
             aria-label="Your question"
             placeholder={isBusy ? 'Waiting for the answer' : 'Your question'}
+            placeholderTextColor={palette.muted}
             readOnly={isBusy}
             value={value}
             onChangeText={onChange}
             onFocus={() => setIsFocused(true)}
             onBlur={() => setIsFocused(false)}
-            className="max-h-24 px-4 py-2.5 font-regular text-[16px] text-title placeholder:text-muted web:outline-none web:[field-sizing:content]"
+            className="max-h-24 px-4 py-2.5 font-regular text-[16px] text-title web:outline-none web:[field-sizing:content]"
           />
         </FieldFrame>
       </View>
