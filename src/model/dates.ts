@@ -1,6 +1,5 @@
 import { addDays as addDaysToDate } from 'date-fns/addDays';
 import { addMonths as addMonthsToDate } from 'date-fns/addMonths';
-import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { formatISO } from 'date-fns/formatISO';
 
 /** A calendar date, `YYYY-MM-DD`. String comparison orders these chronologically. */
@@ -65,7 +64,8 @@ export function addMonths(date: IsoDate, monthCount: number): IsoDate {
 
 /** Negative when `end` is before `start`. */
 export function countDaysBetween(start: IsoDate, end: IsoDate): number {
-  return differenceInCalendarDays(toDeviceDate(end), toDeviceDate(start));
+  // Date-only strings parse as UTC, where every day has the same length.
+  return countMinutesBetween(Date.parse(start), Date.parse(end)) / MINUTES_PER_DAY;
 }
 
 export function countDaysInclusive(start: IsoDate, end: IsoDate): number {

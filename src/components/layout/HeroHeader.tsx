@@ -8,6 +8,7 @@ import { usePalette } from '../../theme/ThemeProvider';
 import { SIZES } from '../../theme/tokens';
 import { Silhouette } from '../Silhouette';
 import { Text } from '../Text';
+import { AfterFirstFrame } from './AfterFirstFrame';
 
 export interface HeaderFigure {
   label: string;
@@ -39,7 +40,9 @@ export function HeroHeader({
       <View className="absolute inset-x-0 bottom-full h-96 bg-header" />
       <View className={`gap-5 px-gutter ${isUnderToolbar ? '' : 'pt-7'}`}>
         <View className="absolute right-3 top-1 opacity-20">
-          <Silhouette countryCode={countryCode} size={figures ? 150 : 110} />
+          <AfterFirstFrame>
+            <Silhouette countryCode={countryCode} size={figures ? 150 : 110} />
+          </AfterFirstFrame>
         </View>
         <View className="gap-1">
           <Text variant="eyebrow" tone="on-header">

@@ -1,3 +1,4 @@
+import { groupBy } from '../../model/collections';
 import type { IsoDate } from '../../model/dates';
 import type { Citation } from '../../model/finding';
 import { createLazy } from '../../model/memoize';
@@ -26,8 +27,17 @@ export const listEntryRules = createLazy((): EntryRule[] => {
   return dataset.records;
 });
 
-export function listMatchingRules(nationality: string, destination: string): EntryRule[] {
-  return listEntryRules().filter(
-    (rule) => hasCode(rule.destinations, destination) && hasCode(rule.nationalities, nationality),
+const getRulesByDestination = createLazy(() => {
+  const pairs = listEntryRules().flatMap((rule) =>
+    rule.destinations.split(' ').map((destination) => ({ destination, rule })),
   );
+  return groupBy(pairs, ({ destination }) => destination);
+});
+
+export function listMatchingRules(nationality: string, destination: string): EntryRule[] {
+  const rules =
+    getRulesByDestination()
+      .get(destination)
+      ?.map(({ rule }) => rule) ?? [];
+  return rules.filter((rule) => hasCode(rule.nationalities, nationality));
 }
