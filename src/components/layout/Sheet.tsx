@@ -65,7 +65,7 @@ export function Sheet({
           >
             <View className="mt-2.5 h-[5px] w-[42px] self-center rounded-full bg-track" />
             <View className="flex-row items-center py-1.5 pl-gutter pr-2">
-              <Text variant="section" role="heading" className="flex-1">
+              <Text variant="section" role="heading" numberOfLines={2} className="flex-1">
                 {title}
               </Text>
               <IconButton icon="close" label="Close" onPress={onClose} />
