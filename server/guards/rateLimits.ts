@@ -1,12 +1,11 @@
 import type { MiddlewareHandler } from 'hono';
 import { LRUCache } from 'lru-cache';
-import { MINUTES_PER_DAY, MS_PER_MINUTE, type Instant } from '../../src/model/dates';
+import { MS_PER_DAY, MS_PER_MINUTE, type Instant } from '../../src/model/dates';
 import { ApiError } from '../apiError';
 import type { ServerDependencies } from '../dependencies';
 import { getClientKey } from './clientKey';
 
 const MAX_TRACKED_CLIENT_COUNT = 20_000;
-const MS_PER_DAY = MINUTES_PER_DAY * MS_PER_MINUTE;
 
 interface CounterWindow {
   count: number;

@@ -8,10 +8,9 @@ import { StatusBadge } from './StatusBadge';
 import { Text, type TextTone } from './Text';
 import { Touchable } from './Touchable';
 
-const VARIANTS: Record<'plain' | 'navy' | 'danger', { classes: string; tone?: TextTone }> = {
+const VARIANTS: Record<'plain' | 'navy', { classes: string; tone?: TextTone }> = {
   plain: { classes: 'border-edge bg-card' },
   navy: { classes: 'border-navy bg-navy', tone: 'on-navy' },
-  danger: { classes: 'border-danger bg-danger', tone: 'on-danger' },
 };
 
 /** The longest figure that fits half of a 320 dp screen at numeral size. */

@@ -14,6 +14,7 @@ export type Instant = number;
 export const MS_PER_MINUTE = 60_000;
 export const MINUTES_PER_HOUR = 60;
 export const MINUTES_PER_DAY = 1440;
+export const MS_PER_DAY = MINUTES_PER_DAY * MS_PER_MINUTE;
 
 /** Uses noon, so that a daylight-saving change in the device's zone cannot shift the date. */
 export function toDeviceDate(date: IsoDate): Date {

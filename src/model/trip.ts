@@ -82,3 +82,7 @@ export function createTrip(id: string, details: TripDetails, now: Instant): Trip
     emergency: EMPTY_EMERGENCY,
   };
 }
+
+export function hasCheckedBags({ luggagePlan }: Pick<Trip, 'luggagePlan'>): boolean {
+  return luggagePlan !== 'carryOnOnly';
+}

@@ -4,7 +4,7 @@ export const GRAMS_PER_KG = 1000;
 export const GRAMS_PER_POUND = 453.59237;
 export const CM_PER_INCH = 2.54;
 const OUNCES_PER_POUND = 16;
-const KM_PER_MILE = 1.609344;
+export const KM_PER_MILE = 1.609344;
 
 export interface WeightUnit {
   symbol: string;

@@ -1,12 +1,10 @@
-import { MINUTES_PER_DAY, MS_PER_MINUTE, type Instant, type LocalDateTime } from './dates';
+import { MS_PER_DAY, MS_PER_MINUTE, type Instant, type LocalDateTime } from './dates';
 
 /** `offsets[i]` (minutes east of UTC) applies until `transitions[i]` (minutes since the epoch). */
 export interface ZoneRules {
   offsets: readonly number[];
   transitions: readonly number[];
 }
-
-const MS_PER_DAY = MINUTES_PER_DAY * MS_PER_MINUTE;
 
 function getOffsetMs(instant: Instant, { offsets, transitions }: ZoneRules): number {
   const epochMinute = instant / MS_PER_MINUTE;

@@ -5,11 +5,11 @@ import { Screen } from '../../components/layout/Screen';
 import { toggleItem } from '../../model/collections';
 import { CATEGORY_LABELS, updatePacking, type Bag } from '../../model/packing';
 import { SECTION_TITLES } from '../../model/section';
+import { hasCheckedBags } from '../../model/trip';
 import { getBagLoads } from '../../planning/packing/bagWeights';
 import { addItem, type ItemDetails } from '../../planning/packing/itemEdits';
 import { classifyEntries, type PackingEntry } from '../../planning/packing/packingList';
 import { getPackingPlan } from '../../planning/packing/packingPlan';
-import { hasCheckedBag } from '../../planning/packing/tripFacts';
 import type { TripScreenProps } from '../../routes';
 import { createId } from '../../services/ids';
 import { useUpdateTrip } from '../../store/hooks';
@@ -33,7 +33,7 @@ export function PackingScreen({ trip }: TripScreenProps): ReactElement {
   const [selectedBag, setSelectedBag] = useState<Bag>('carry');
   const [collapsedKeys, setCollapsedKeys] = useState(() => listFinishedGroupKeys(entries.listed));
   const [sheet, setSheet] = useState<OpenSheet>();
-  const bag = hasCheckedBag(trip) ? selectedBag : 'carry';
+  const bag = hasCheckedBags(trip) ? selectedBag : 'carry';
   const editedEntry =
     sheet?.kind === 'item' && entries.listed.find(({ id }) => id === sheet.itemId);
 
@@ -100,7 +100,7 @@ export function PackingScreen({ trip }: TripScreenProps): ReactElement {
         <ItemSheet
           title="New item"
           item={{ name: '', category: 'other', bag, qty: 1, unitWeightG: 0 }}
-          hasCheckedBag={hasCheckedBag(trip)}
+          hasCheckedBag={hasCheckedBags(trip)}
           onSave={saveNewItem}
           onClose={closeSheet}
         />

@@ -12,8 +12,7 @@ import { useListProps } from '../../components/layout/useListProps';
 import { Text } from '../../components/Text';
 import { removeById, upsertById } from '../../model/collections';
 import { formatCount, formatList } from '../../model/text';
-import type { Trip } from '../../model/trip';
-import { hasCheckedBags } from '../../planning/flights/layovers';
+import { hasCheckedBags, type Trip } from '../../model/trip';
 import { mergeEntries } from '../../planning/import/applyImport';
 import {
   listCompleteEntries,

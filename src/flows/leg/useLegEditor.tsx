@@ -3,13 +3,12 @@ import { showToast } from '../../components/feedback/feedbackStore';
 import { removeById, upsertById } from '../../model/collections';
 import type { Direction } from '../../model/leadTimes';
 import type { Leg } from '../../model/leg';
-import type { Trip } from '../../model/trip';
+import { hasCheckedBags, type Trip } from '../../model/trip';
 import {
   applyFlightDates,
   DATE_MISMATCH_TITLE,
   findDateChange,
 } from '../../planning/flights/flightDates';
-import { hasCheckedBags } from '../../planning/flights/layovers';
 import { updateLegs, type LegsUpdater } from '../../planning/flights/legEdits';
 import { suggestNextLeg } from '../../planning/flights/legSuggestions';
 import { useUpdateTrip } from '../../store/hooks';

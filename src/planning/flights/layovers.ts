@@ -1,6 +1,6 @@
 import { getDatePart, getTimePart, type LocalDateTime } from '../../model/dates';
 import type { Citation } from '../../model/finding';
-import type { Trip } from '../../model/trip';
+import { hasCheckedBags, type Trip } from '../../model/trip';
 import { findPreclearanceCitation } from '../../reference/flights/preclearance';
 import { listTransitRules } from '../../reference/flights/transitRules';
 import type { Airport } from '../../reference/places/airports';
@@ -48,10 +48,6 @@ export interface Layover {
 }
 
 type Transfer = Pick<Layover, 'arriving' | 'leaving' | 'changesAirport' | 'bags'>;
-
-export function hasCheckedBags({ luggagePlan }: Pick<Trip, 'luggagePlan'>): boolean {
-  return luggagePlan !== 'carryOnOnly';
-}
 
 export function findArea(airport: Airport | undefined): string | undefined {
   return airport && getEntryArea(airport.countryCode);

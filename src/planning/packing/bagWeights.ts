@@ -1,10 +1,9 @@
 import { sumBy } from '../../model/collections';
 import type { Bag } from '../../model/packing';
-import type { Trip } from '../../model/trip';
+import { hasCheckedBags, type Trip } from '../../model/trip';
 import { memoizePlan, type PlanContext } from '../context';
 import { getAllowanceG, getEmptyWeightG } from './allowance';
 import { buildPackingList, type PackingEntry } from './packingList';
-import { hasCheckedBag } from './tripFacts';
 
 /** A smaller excess would be shown as "0 kg over". */
 export const WEIGHT_TOLERANCE_G = 50;
@@ -42,7 +41,7 @@ export const getBagLoads = memoizePlan((trip, context): Record<Bag, BagLoad> => 
 /** The carry-on, then the checked bag if the trip has one. */
 export function listBagLoads(trip: Trip, context: PlanContext): BagLoad[] {
   const { carry, checked } = getBagLoads(trip, context);
-  return hasCheckedBag(trip) ? [carry, checked] : [carry];
+  return hasCheckedBags(trip) ? [carry, checked] : [carry];
 }
 
 export function isOverweight({ excessG }: BagLoad): boolean {

@@ -1,9 +1,9 @@
 import type { TaskDraft } from '../../model/task';
-import type { Trip } from '../../model/trip';
+import { hasCheckedBags, type Trip } from '../../model/trip';
 import type { PlanContext } from '../context';
 import { countTripDays } from '../route/tripDates';
 import { findAdapterNeed, listPowerChecks } from './power';
-import { hasCheckedBag, SEVERAL_DAYS } from './tripFacts';
+import { SEVERAL_DAYS } from './tripFacts';
 
 /** Loads neither the catalogue nor the climate data, because it runs for every trip at start-up. */
 export function listPackingTasks(trip: Trip, { profile }: PlanContext): TaskDraft[] {
@@ -31,8 +31,8 @@ export function listPackingTasks(trip: Trip, { profile }: PlanContext): TaskDraf
   tasks.push({
     id: 'packing:pack',
     milestone: 'd1',
-    title: hasCheckedBag(trip) ? 'Pack and weigh your bags' : 'Pack and weigh your bag',
-    reason: hasCheckedBag(trip)
+    title: hasCheckedBags(trip) ? 'Pack and weigh your bags' : 'Pack and weigh your bag',
+    reason: hasCheckedBags(trip)
       ? 'Extra weight costs most at the airport. Documents, medicines and batteries go in the cabin.'
       : 'Extra weight costs most at the gate. Keep liquids to 100 ml each.',
     inputs: '',

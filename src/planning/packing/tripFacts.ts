@@ -3,7 +3,7 @@ import { countMinutesBetween, MINUTES_PER_HOUR } from '../../model/dates';
 import { getDistanceKm } from '../../model/geo';
 import type { Profile } from '../../model/profile';
 import { formatCount } from '../../model/text';
-import type { Trip } from '../../model/trip';
+import { hasCheckedBags, type Trip } from '../../model/trip';
 import { listHealthTopicRecords, type HealthTopic } from '../../reference/health/healthTopics';
 import { findAirport } from '../../reference/places/airports';
 import { findCountry } from '../../reference/places/countries';
@@ -62,10 +62,6 @@ function hasMosquitoRisk(trip: Trip): boolean {
     .some(([, topics]) => topics.some((topic) => MOSQUITO_TOPICS.includes(topic)));
 }
 
-export function hasCheckedBag(trip: Trip): boolean {
-  return trip.luggagePlan !== 'carryOnOnly';
-}
-
 export function collectTripFacts(
   trip: Trip,
   profile: Profile,
@@ -86,8 +82,8 @@ export function collectTripFacts(
       listStayCountries(trip).some((code) => findCountry(code)?.currency !== homeCurrency) &&
       'The currency differs from yours.',
     longFlight: hasLongFlight(trip) && 'You have a long flight.',
-    checkedBag: hasCheckedBag(trip) && 'You are checking a bag.',
-    carryOnOnly: !hasCheckedBag(trip) && 'You are flying with carry-on only.',
+    checkedBag: hasCheckedBags(trip) && 'You are checking a bag.',
+    carryOnOnly: !hasCheckedBags(trip) && 'You are flying with carry-on only.',
     children: hasChildren && 'You are travelling with children.',
     companions: hasCompanions && 'You are travelling with others.',
     assistance: needsAssistance && 'You need assistance at the airport.',

@@ -6,13 +6,12 @@ import { openLink } from '../../../components/openLink';
 import { StatusBadge } from '../../../components/StatusBadge';
 import { Text } from '../../../components/Text';
 import { formatDecimal } from '../../../model/money';
-import type { Units } from '../../../model/units';
+import { KM_PER_MILE, type Units } from '../../../model/units';
 import type { Embassy } from '../../../planning/emergency/embassies';
 import { createMapsUrl } from '../../../services/links';
 import { useUnits } from '../../../store/hooks';
 import { CallRow } from './CallRow';
 
-const KM_PER_MILE = 1.609344;
 /** Distances are to a city, not to a building, so finer steps would mislead. */
 const DISTANCE_STEP = 5;
 

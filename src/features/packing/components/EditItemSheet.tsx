@@ -6,7 +6,7 @@ import { IconButton } from '../../../components/IconButton';
 import { ListRow } from '../../../components/ListRow';
 import { RemoveButton } from '../../../components/RemoveButton';
 import { CATEGORY_LABELS } from '../../../model/packing';
-import type { Trip } from '../../../model/trip';
+import { hasCheckedBags, type Trip } from '../../../model/trip';
 import {
   arrangeGroup,
   removeItem,
@@ -14,7 +14,6 @@ import {
   updateItem,
 } from '../../../planning/packing/itemEdits';
 import { buildPackingList, type PackingEntry } from '../../../planning/packing/packingList';
-import { hasCheckedBag } from '../../../planning/packing/tripFacts';
 import { useUpdateTrip } from '../../../store/hooks';
 import { usePlanContext } from '../../../store/planContext';
 import { ItemSheet } from './ItemSheet';
@@ -59,7 +58,7 @@ export function EditItemSheet({ trip, entry, onClose }: EditItemSheetProps): Rea
     <ItemSheet
       title={entry.source === 'auto' ? entry.name : 'Edit item'}
       item={entry}
-      hasCheckedBag={hasCheckedBag(trip)}
+      hasCheckedBag={hasCheckedBags(trip)}
       onSave={(details) => updateTrip((current) => updateItem(current, entry, details))}
       onClose={onClose}
     >
